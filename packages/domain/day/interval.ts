@@ -1,0 +1,28 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** `endMs` is exclusive. */
+export type Interval = { startMs: number; endMs: number };
+
+export function getDurationMs(interval: Interval): number {
+  return interval.endMs - interval.startMs;
+}
+
+export function containsInstant(interval: Interval, epochMs: number): boolean {
+  return epochMs >= interval.startMs && epochMs < interval.endMs;
+}
+
+/** Returns the position of `epochMs` in `interval`, clamped to 0..1. */
+export function getIntervalFraction(interval: Interval, epochMs: number): number {
+  return Math.min(1, Math.max(0, (epochMs - interval.startMs) / getDurationMs(interval)));
+}
+
+export function floorToMinute(epochMs: number): number {
+  return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+}
+
+export function roundToMinute(epochMs: number): number {
+  return Math.round(epochMs / MINUTE_MS) * MINUTE_MS;
+}
