@@ -1,0 +1,2 @@
+export type { WidgetLabels } from "./widgetLabels";
+export { buildWidgetSnapshot, type WidgetSnapshot } from "./widgetSnapshot";
