@@ -26,3 +26,17 @@ export function floorToMinute(epochMs: number): number {
 export function roundToMinute(epochMs: number): number {
   return Math.round(epochMs / MINUTE_MS) * MINUTE_MS;
 }
+
+/** Returns the parts of `intervals` that lie within `bounds`. */
+export function clipIntervals(intervals: Interval[], bounds: Interval): Interval[] {
+  return intervals
+    .filter(({ startMs, endMs }) => startMs < bounds.endMs && endMs > bounds.startMs)
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, bounds.startMs),
+      endMs: Math.min(endMs, bounds.endMs),
+    }));
+}
+
+export function getMidpointMs(interval: Interval): number {
+  return (interval.startMs + interval.endMs) / 2;
+}
