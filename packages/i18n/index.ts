@@ -1,0 +1,5 @@
+export type { i18n as I18n, TFunction } from "i18next";
+
+export { createI18n } from "./createI18n";
+export { createFormatter, type Formatter } from "./formatters/createFormatter";
+export { LANGUAGE_NAMES, MESSAGES } from "./resources";
