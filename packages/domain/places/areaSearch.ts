@@ -1,5 +1,5 @@
 import { type Area, getAreasByCode } from "./catalog";
-import { createNameIndex } from "./nameIndex";
+import { createNameIndex, type NameEntry } from "./nameIndex";
 import { once } from "./once";
 import { listWords, toSearchKey } from "./searchText";
 
@@ -9,17 +9,16 @@ const MIN_AREA_PREFIX_LENGTH = 4;
 const listAreas = once(() => [...getAreasByCode().values()]);
 const getAreaIndex = once(() => createNameIndex(listAreas()));
 
-/** Returns the countries and regions that `key` names when it is the whole query. */
-export function findAreasByName(key: string): Set<Area> {
+/** Returns the names of countries and regions that match when `key` is the whole query. */
+export function findAreaNames(key: string): NameEntry<Area>[] {
   // No area has a name of one character, so the first keystroke does not build this index.
   if (key.length < 2) {
-    return new Set();
+    return [];
   }
-  const entries = getAreaIndex()
+  return getAreaIndex()
     .findByPrefix(key)
     .filter((entry) => entry.isWholeName)
     .filter((entry) => key.length >= MIN_AREA_PREFIX_LENGTH || entry.key === key);
-  return new Set(entries.map((entry) => entry.item));
 }
 
 /** Returns the countries and regions with the code `key`, or with a word that starts with `key`. */

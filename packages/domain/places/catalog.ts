@@ -27,26 +27,27 @@ export type City = Named &
     population: number;
   };
 
-function parseTable(table: string): string[][] {
-  return table
-    .trim()
-    .split("\n")
-    .map((line) => line.split("|"));
+function listLines(table: string): string[] {
+  return table.trim().split("\n");
 }
 
-function parseNames([en = "", es, fr, de, ja = "", aliases]: string[]): Named {
+// Fields are read by index: without a JIT, array destructuring is slower.
+function parseNames(fields: string[]): Named["names"] {
+  const en = fields[0] ?? "";
+  return { en, es: fields[1] || en, fr: fields[2] || en, de: fields[3] || en, ja: fields[4] ?? "" };
+}
+
+function parseArea(line: string): Area {
+  const fields = line.split("|");
   return {
-    names: { en, es: es || en, fr: fr || en, de: de || en, ja },
-    aliases: aliases ? aliases.split(";") : [],
+    code: fields[0] ?? "",
+    names: parseNames(fields.slice(1)),
+    aliases: fields[6]?.split(";") ?? [],
   };
 }
 
-function parseArea([code = "", ...nameFields]: string[]): Area {
-  return { code, ...parseNames(nameFields) };
-}
-
 export const getAreasByCode = once(() => {
-  const areas = [COUNTRY_TABLE, REGION_TABLE].flatMap(parseTable).map(parseArea);
+  const areas = [COUNTRY_TABLE, REGION_TABLE].flatMap(listLines).map(parseArea);
   return new Map(areas.map((area) => [area.code, area]));
 });
 
@@ -58,27 +59,34 @@ function getArea(code: string): Area {
   return area;
 }
 
-function parseCity(fields: string[]): City {
-  const [id = "", countryCode = "", regionCode, lat, lon, tz = "", population] = fields;
-  const { names, aliases } = parseNames(fields.slice(7));
+function parseCity(line: string): City {
+  const fields = line.split("|");
+  const country = getArea(fields[1] ?? "");
   return {
-    id,
-    names,
-    aliases,
-    country: getArea(countryCode),
-    region: regionCode ? getArea(`${countryCode}-${regionCode}`) : undefined,
-    lat: Number(lat),
-    lon: Number(lon),
-    tz,
-    population: Number(population),
+    id: fields[0] ?? "",
+    country,
+    region: fields[2] ? getArea(`${country.code}-${fields[2]}`) : undefined,
+    lat: Number(fields[3]),
+    lon: Number(fields[4]),
+    tz: fields[5] ?? "",
+    population: Number(fields[6]),
+    names: parseNames(fields.slice(7)),
+    aliases: fields[12]?.split(";") ?? [],
   };
 }
 
-export const listCities = once(() =>
-  [AFRICA_TABLE, AMERICAS_TABLE, ASIA_TABLE, EUROPE_TABLE, OCEANIA_TABLE]
-    .flatMap(parseTable)
-    .map(parseCity),
+const listCityLines = once(() =>
+  [AFRICA_TABLE, AMERICAS_TABLE, ASIA_TABLE, EUROPE_TABLE, OCEANIA_TABLE].flatMap(listLines),
 );
+
+export const listCities = once(() => listCityLines().map(parseCity));
+
+/** Parses one line only, because a stored destination is localized at launch. */
+export function findCity(id: string): City | undefined {
+  const linePrefix = `${id}|`;
+  const cityLine = listCityLines().find((line) => line.startsWith(linePrefix));
+  return cityLine ? parseCity(cityLine) : undefined;
+}
 
 export function toPlace(city: City, language: Language): Place {
   return {

@@ -1,7 +1,7 @@
 import { isTimeZoneSupported } from "../day/timeZone";
 import { listTimeZoneNames } from "../day/timeZoneAliases";
 import type { Language } from "../settings/language";
-import { type City, listCities, toPlace } from "./catalog";
+import { findCity, listCities, toPlace } from "./catalog";
 import type { Coordinates, Place } from "./place";
 
 const SUGGESTED_CITY_IDS = [
@@ -14,10 +14,6 @@ const SUGGESTED_CITY_IDS = [
   "1850147", // Tokyo
   "2147714", // Sydney
 ];
-
-function findCity(id: string): City | undefined {
-  return listCities().find((city) => city.id === id);
-}
 
 /** Returns well-known cities from west to east, for the empty query. */
 export function listSuggestedCities(language: Language): Place[] {

@@ -1,6 +1,6 @@
 import { isTimeZoneSupported } from "../day/timeZone";
 import type { Language } from "../settings/language";
-import { findAreasByName, findAreasByQualifier } from "./areaSearch";
+import { findAreaNames, findAreasByQualifier } from "./areaSearch";
 import { type Area, type City, listCities, toPlace } from "./catalog";
 import { createNameIndex, type NameEntry } from "./nameIndex";
 import { once } from "./once";
@@ -9,12 +9,21 @@ import { listQueryKeys, type QueryKeys } from "./searchQuery";
 
 const MAX_RESULT_COUNT = 20;
 
-/** Lower is better. A prefix of the displayed name leads, so "Ca" lists Cairo before Guangzhou (Canton). */
-const RANK = { exact: 0, displayedPrefix: 1, otherPrefix: 2, laterWord: 3, area: 4 };
+/** Lower is better. */
+const RANK = {
+  exact: 0,
+  displayedPrefix: 1,
+  // "Ca" in English lists Cairo before the larger Guangzhou (Canton).
+  otherPrefix: 2,
+  exactArea: 3,
+  // "France" lists Paris before Fort-de-France.
+  laterWord: 4,
+  areaPrefix: 5,
+};
 
 type Match = { city: City; rank: number };
 
-export type CitySearch = (query: string, language: Language) => Place[];
+type CitySearch = (query: string, language: Language) => Place[];
 
 function getRank(entry: NameEntry<City>, nameKey: string, language: Language): number {
   if (!entry.isWholeName) {
@@ -28,6 +37,21 @@ function getRank(entry: NameEntry<City>, nameKey: string, language: Language): n
 
 function isInAnyArea(city: City, areas: Set<Area>): boolean {
   return areas.has(city.country) || (city.region !== undefined && areas.has(city.region));
+}
+
+function listAreaMatches(cities: City[], key: string): Match[] {
+  const entries = findAreaNames(key);
+  if (entries.length === 0) {
+    return [];
+  }
+  const areas = new Set(entries.map((entry) => entry.item));
+  const exactAreas = new Set(entries.flatMap((entry) => (entry.key === key ? entry.item : [])));
+  return cities
+    .filter((city) => isInAnyArea(city, areas))
+    .map((city) => ({
+      city,
+      rank: isInAnyArea(city, exactAreas) ? RANK.exactArea : RANK.areaPrefix,
+    }));
 }
 
 function compareMatches(first: Match, second: Match): number {
@@ -56,16 +80,10 @@ export function createCitySearch(cities: City[]): CitySearch {
       .findByPrefix(nameKey)
       .map((entry) => ({ city: entry.item, rank: getRank(entry, nameKey, language) }));
     if (qualifierKeys.length > 0) {
-      return qualifierKeys
-        .map(findAreasByQualifier)
-        .reduce(
-          (matches, areas) => matches.filter(({ city }) => isInAnyArea(city, areas)),
-          nameMatches,
-        );
+      const areaSets = qualifierKeys.map(findAreasByQualifier);
+      return nameMatches.filter(({ city }) => areaSets.every((areas) => isInAnyArea(city, areas)));
     }
-    const areas = findAreasByName(nameKey);
-    const areaCities = areas.size > 0 ? cities.filter((city) => isInAnyArea(city, areas)) : [];
-    return nameMatches.concat(areaCities.map((city) => ({ city, rank: RANK.area })));
+    return nameMatches.concat(listAreaMatches(cities, nameKey));
   }
 
   return (query, language) => {

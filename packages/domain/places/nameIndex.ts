@@ -10,7 +10,7 @@ export type NameEntry<Item> = {
   isWholeName: boolean;
 };
 
-export type NameIndex<Item> = {
+type NameIndex<Item> = {
   findByPrefix: (prefix: string) => NameEntry<Item>[];
 };
 

@@ -5,7 +5,7 @@ export const MAX_QUERY_LENGTH = 100;
 const COMMA = /[,，、､]/;
 
 /** "Portland, Oregon, USA" has the name Portland and two qualifiers. Both are as typed. */
-export type SplitQuery = { name: string; qualifiers: string[] };
+type SplitQuery = { name: string; qualifiers: string[] };
 
 /** A reading of the query as search keys: a city name, and the areas that must contain the city. */
 export type QueryKeys = { nameKey: string; qualifierKeys: string[] };

@@ -1,12 +1,13 @@
 const KATAKANA_OFFSET = 0x60;
 
-// Character ranges instead of \p{...}, which Babel expands into large tables for React Native.
 const ACCENT_OR_APOSTROPHE = /[\u0300-\u036f]|['`\u02bb\u02bc\u2018\u2019]/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
+// Spaces and punctuation of ASCII, Latin-1, the general block and the CJK blocks, except line feed.
 const SEPARATOR =
   /[\0-\t\v-/:-@[-`{-\u00bf\u2000-\u206f\u2212\u3000-\u3004\u3008-\u3020\u30a0\u30fb]+/g;
 
-/** Letters that NFKD leaves intact, and the two Japanese spellings of the V sound (ヴ is decomposed). */
+// Latin letters that NFKD leaves intact, then ヴァ to バ and so on: both spell the V sound.
+// NFKD splits the voicing mark U+3099 from its kana.
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: "ss",
   æ: "ae",

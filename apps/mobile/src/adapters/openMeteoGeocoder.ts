@@ -62,7 +62,8 @@ export function createOpenMeteoGeocoder(baseUrl: string = SEARCH_URL): Geocoder 
   ): Promise<CityRow[]> {
     const cacheKey = `${language}:${name}`;
     const cachedRows = cache.get(cacheKey);
-    if (cachedRows) {
+    // An aborted search goes on to axios, which rejects it without a request.
+    if (cachedRows && !signal.aborted) {
       return cachedRows;
     }
     const response = await axios.get<unknown>(baseUrl, {

@@ -2,7 +2,7 @@
 // code|en|es|fr|de|ja|aliases
 export const COUNTRY_TABLE = `
 AD|Andorra||Andorre||アンドラ
-AE|United Arab Emirates|Emiratos Árabes Unidos|Émirats arabes unis|Vereinigte Arabische Emirate|アラブ首長国連邦
+AE|United Arab Emirates|Emiratos Árabes Unidos|Émirats arabes unis|Vereinigte Arabische Emirate|アラブ首長国連邦|UAE
 AF|Afghanistan|Afganistán|||アフガニスタン
 AG|Antigua & Barbuda|Antigua y Barbuda|Antigua-et-Barbuda|Antigua und Barbuda|アンティグア・バーブーダ
 AI|Anguilla|Anguila|||アンギラ
@@ -38,24 +38,24 @@ BW|Botswana|Botsuana||Botsuana|ボツワナ
 BY|Belarus|Bielorrusia|Biélorussie||ベラルーシ
 BZ|Belize|Belice|||ベリーズ
 CA|Canada|Canadá||Kanada|カナダ
-CC|Cocos (Keeling) Islands|Islas Cocos|Îles Cocos|Kokosinseln|ココス(キーリング)諸島
-CD|Congo - Kinshasa|República Democrática del Congo|Congo-Kinshasa|Kongo-Kinshasa|コンゴ民主共和国(キンシャサ)
+CC|Cocos (Keeling) Islands|Islas Cocos|Îles Cocos|Kokosinseln|ココス諸島
+CD|Congo (DRC)|Congo (RDC)|Congo (RDC)|Kongo (Demokratische Republik)|コンゴ民主共和国|DRC;Democratic Republic of the Congo
 CF|Central African Republic|República Centroafricana|République centrafricaine|Zentralafrikanische Republik|中央アフリカ共和国
-CG|Congo - Brazzaville|Congo|Congo-Brazzaville|Kongo-Brazzaville|コンゴ共和国(ブラザビル)
+CG|Republic of the Congo|República del Congo|République du Congo|Republik Kongo|コンゴ共和国
 CH|Switzerland|Suiza|Suisse|Schweiz|スイス
-CI|Côte d’Ivoire||||コートジボワール
+CI|Côte d’Ivoire||||コートジボワール|Ivory Coast;Costa de Marfil;Elfenbeinküste
 CK|Cook Islands|Islas Cook|Îles Cook|Cookinseln|クック諸島
 CL|Chile||Chili||チリ
 CM|Cameroon|Camerún|Cameroun|Kamerun|カメルーン
-CN|China||Chine||中国
+CN|China||Chine||中国|ちゅうごく
 CO|Colombia||Colombie|Kolumbien|コロンビア
 CR|Costa Rica||||コスタリカ
 CU|Cuba|||Kuba|キューバ
-CV|Cape Verde|Cabo Verde|Cap-Vert|Cabo Verde|カーボベルデ
+CV|Cape Verde|Cabo Verde|Cap-Vert|Cabo Verde|カーボベルデ|Cabo Verde
 CW|Curaçao|Curazao|||キュラソー
 CX|Christmas Island|Isla de Navidad|Île Christmas|Weihnachtsinsel|クリスマス島
 CY|Cyprus|Chipre|Chypre|Zypern|キプロス
-CZ|Czechia|Chequia|Tchéquie|Tschechien|チェコ
+CZ|Czechia|Chequia|Tchéquie|Tschechien|チェコ|Czech Republic
 DE|Germany|Alemania|Allemagne|Deutschland|ドイツ
 DJ|Djibouti|Yibuti||Dschibuti|ジブチ
 DK|Denmark|Dinamarca|Danemark|Dänemark|デンマーク
@@ -76,7 +76,7 @@ FM|Micronesia||Micronésie|Mikronesien|ミクロネシア連邦
 FO|Faroe Islands|Islas Feroe|Îles Féroé|Färöer|フェロー諸島
 FR|France|Francia||Frankreich|フランス
 GA|Gabon|Gabón||Gabun|ガボン
-GB|United Kingdom|Reino Unido|Royaume-Uni|Vereinigtes Königreich|イギリス
+GB|United Kingdom|Reino Unido|Royaume-Uni|Vereinigtes Königreich|イギリス|UK;Great Britain;Britain;英国
 GD|Grenada|Granada|Grenade||グレナダ
 GE|Georgia||Géorgie|Georgien|ジョージア
 GF|French Guiana|Guayana Francesa|Guyane française|Französisch-Guayana|仏領ギアナ
@@ -94,7 +94,7 @@ GT|Guatemala||||グアテマラ
 GU|Guam||||グアム
 GW|Guinea-Bissau|Guinea-Bisáu|Guinée-Bissau||ギニアビサウ
 GY|Guyana||||ガイアナ
-HK|Hong Kong SAR China|RAE de Hong Kong (China)|R.A.S. chinoise de Hong Kong|Sonderverwaltungsregion Hongkong|中華人民共和国香港特別行政区
+HK|Hong Kong|||Hongkong|香港
 HN|Honduras||||ホンジュラス
 HR|Croatia|Croacia|Croatie|Kroatien|クロアチア
 HT|Haiti|Haití|Haïti||ハイチ
@@ -111,7 +111,7 @@ IT|Italy|Italia|Italie|Italien|イタリア
 JE|Jersey||||ジャージー
 JM|Jamaica||Jamaïque|Jamaika|ジャマイカ
 JO|Jordan|Jordania|Jordanie|Jordanien|ヨルダン
-JP|Japan|Japón|Japon||日本
+JP|Japan|Japón|Japon||日本|にほん;にっぽん
 KE|Kenya|Kenia||Kenia|ケニア
 KG|Kyrgyzstan|Kirguistán|Kirghizstan|Kirgisistan|キルギス
 KH|Cambodia|Camboya|Cambodge|Kambodscha|カンボジア
@@ -119,7 +119,7 @@ KI|Kiribati||||キリバス
 KM|Comoros|Comoras|Comores|Komoren|コモロ
 KN|St. Kitts & Nevis|San Cristóbal y Nieves|Saint-Christophe-et-Niévès|St. Kitts und Nevis|セントクリストファー・ネーヴィス
 KP|North Korea|Corea del Norte|Corée du Nord|Nordkorea|北朝鮮
-KR|South Korea|Corea del Sur|Corée du Sud|Südkorea|韓国
+KR|South Korea|Corea del Sur|Corée du Sud|Südkorea|韓国|かんこく;Korea
 KW|Kuwait||Koweït||クウェート
 KY|Cayman Islands|Islas Caimán|Îles Caïmans|Kaimaninseln|ケイマン諸島
 KZ|Kazakhstan|Kazajistán||Kasachstan|カザフスタン
@@ -143,9 +143,9 @@ MG|Madagascar|||Madagaskar|マダガスカル
 MH|Marshall Islands|Islas Marshall|Îles Marshall|Marshallinseln|マーシャル諸島
 MK|North Macedonia|Macedonia del Norte|Macédoine du Nord|Nordmazedonien|北マケドニア
 ML|Mali||||マリ
-MM|Myanmar (Burma)|Myanmar (Birmania)|Myanmar (Birmanie)|Myanmar|ミャンマー (ビルマ)
+MM|Myanmar||||ミャンマー|Burma;Birmania;Birmanie;ビルマ
 MN|Mongolia||Mongolie|Mongolei|モンゴル
-MO|Macao SAR China|RAE de Macao (China)|R.A.S. chinoise de Macao|Sonderverwaltungsregion Macau|中華人民共和国マカオ特別行政区
+MO|Macao|||Macau|マカオ
 MP|Northern Mariana Islands|Islas Marianas del Norte|Îles Mariannes du Nord|Nördliche Marianen|北マリアナ諸島
 MQ|Martinique|Martinica|||マルティニーク
 MR|Mauritania||Mauritanie|Mauretanien|モーリタニア
@@ -163,7 +163,7 @@ NE|Niger|Níger|||ニジェール
 NF|Norfolk Island|Isla Norfolk|Île Norfolk|Norfolkinsel|ノーフォーク島
 NG|Nigeria||||ナイジェリア
 NI|Nicaragua||||ニカラグア
-NL|Netherlands|Países Bajos|Pays-Bas|Niederlande|オランダ
+NL|Netherlands|Países Bajos|Pays-Bas|Niederlande|オランダ|Holland;Holanda;Hollande
 NO|Norway|Noruega|Norvège|Norwegen|ノルウェー
 NP|Nepal||Népal||ネパール
 NR|Nauru||||ナウル
@@ -180,7 +180,7 @@ PL|Poland|Polonia|Pologne|Polen|ポーランド
 PM|St. Pierre & Miquelon|San Pedro y Miquelón|Saint-Pierre-et-Miquelon|St. Pierre und Miquelon|サンピエール島・ミクロン島
 PN|Pitcairn Islands|Islas Pitcairn|Îles Pitcairn|Pitcairninseln|ピトケアン諸島
 PR|Puerto Rico||Porto Rico||プエルトリコ
-PS|Palestinian Territories|Territorios Palestinos|Territoires palestiniens|Palästinensische Autonomiegebiete|パレスチナ自治区
+PS|Palestine|Palestina||Palästina|パレスチナ
 PT|Portugal||||ポルトガル
 PW|Palau|Palaos|Palaos||パラオ
 PY|Paraguay||||パラグアイ
@@ -210,25 +210,26 @@ ST|São Tomé & Príncipe|Santo Tomé y Príncipe|Sao Tomé-et-Principe|São Tom
 SV|El Salvador||Salvador||エルサルバドル
 SX|Sint Maarten||Saint-Martin (partie néerlandaise)||シント・マールテン
 SY|Syria|Siria|Syrie|Syrien|シリア
-SZ|Eswatini|Esuatini|||エスワティニ
+SZ|Eswatini|Esuatini|||エスワティニ|Swaziland
 TC|Turks & Caicos Islands|Islas Turcas y Caicos|Îles Turques-et-Caïques|Turks- und Caicosinseln|タークス・カイコス諸島
 TD|Chad||Tchad|Tschad|チャド
 TF|French Southern and Antarctic Lands|Territorios Australes Franceses|Terres australes françaises|Französische Süd- und Antarktisgebiete|仏領極南諸島
 TG|Togo||||トーゴ
 TH|Thailand|Tailandia|Thaïlande||タイ
 TJ|Tajikistan|Tayikistán|Tadjikistan|Tadschikistan|タジキスタン
-TL|Timor-Leste||Timor oriental||東ティモール
+TK|Tokelau||||トケラウ
+TL|Timor-Leste||Timor oriental||東ティモール|East Timor
 TM|Turkmenistan|Turkmenistán|Turkménistan||トルクメニスタン
 TN|Tunisia|Túnez|Tunisie|Tunesien|チュニジア
 TO|Tonga||||トンガ
-TR|Türkiye|Turquía|Turquie|Türkei|トルコ
+TR|Türkiye|Turquía|Turquie|Türkei|トルコ|Turkey
 TT|Trinidad & Tobago|Trinidad y Tobago|Trinité-et-Tobago|Trinidad und Tobago|トリニダード・トバゴ
 TV|Tuvalu||||ツバル
-TW|Taiwan|Taiwán|Taïwan||台湾
+TW|Taiwan|Taiwán|Taïwan||台湾|たいわん
 TZ|Tanzania||Tanzanie|Tansania|タンザニア
 UA|Ukraine|Ucrania|||ウクライナ
 UG|Uganda||Ouganda||ウガンダ
-US|United States|Estados Unidos|États-Unis|Vereinigte Staaten|アメリカ合衆国
+US|United States|Estados Unidos|États-Unis|Vereinigte Staaten|アメリカ合衆国|USA;United States of America;America;EE. UU.;アメリカ;米国
 UY|Uruguay||||ウルグアイ
 UZ|Uzbekistan|Uzbekistán|Ouzbékistan|Usbekistan|ウズベキスタン
 VA|Vatican City|Ciudad del Vaticano|État de la Cité du Vatican|Vatikanstadt|バチカン市国
