@@ -1,6 +1,6 @@
 import { getPosition, getTimes, type SunTimes } from "suncalc";
 
-import { containsInstant, DAY_MS, HOUR_MS, type Interval } from "../day/interval";
+import { containsInstant, DAY_MS, HOUR_MS, type Interval, SECOND_MS } from "../day/interval";
 import type { Coordinates } from "../places/place";
 
 /**
@@ -27,6 +27,9 @@ export type SolarTable = { coordinates: Coordinates; interval: Interval; days: S
 
 // Apparent solar noon differs from mean solar noon by at most 17 minutes.
 const NOON_MARGIN_MS = HOUR_MS / 2;
+
+// suncalc scans 24 hours for each solar day, which can be 22 s shorter, so adjacent scans overlap.
+const SCAN_OVERLAP_MS = 30 * SECOND_MS;
 
 export function createSolarTable(coordinates: Coordinates, interval: Interval): SolarTable {
   const meanMidnightMs = (-coordinates.lon / 360) * DAY_MS;
@@ -77,7 +80,11 @@ export function listCrossings(table: SolarTable, threshold: AltitudeThreshold): 
   for (const day of table.days) {
     const isHigh = isAboveAtNoon(day, table.coordinates, threshold);
     // Adjacent days can disagree about a grazing nadir; recording its state restores the lost event.
-    recordState(day.nadir.getTime(), day[morning] ? !isHigh : isHigh);
+    // The state is recorded after the overlap, in which both days can report the same event.
+    const overlapEndMs = day.nadir.getTime() + SCAN_OVERLAP_MS;
+    if (!day[morning] || day[morning].getTime() > overlapEndMs) {
+      recordState(overlapEndMs, day[morning] ? !isHigh : isHigh);
+    }
     if (day[morning]) {
       recordState(day[morning].getTime(), isHigh);
     }
@@ -99,4 +106,8 @@ export function listIntervalsAbove(series: CrossingSeries, interval: Interval): 
     startMs = isRising ? epochMs : null;
   }
   return startMs === null ? intervals : [...intervals, { startMs, endMs: interval.endMs }];
+}
+
+export function isSunUp({ lat, lon }: Coordinates, epochMs: number): boolean {
+  return getPosition(new Date(epochMs), lat, lon).altitude > THRESHOLDS.horizon.apparentAltitude;
 }
