@@ -8,8 +8,9 @@ export type SolarEventKind = (typeof SOLAR_EVENT_KINDS)[number];
 
 export type SolarEvent = { kind: SolarEventKind; epochMs: number };
 
-// The longest period without an event is the polar day at the North Pole: 191 days.
-const SEARCH_SPANS_MS = [1, 16, 200].map((dayCount) => dayCount * DAY_MS);
+// Consecutive spans, so that the cost grows with the distance to the event. They cover the longest
+// period without one, which is the polar day at the North Pole: 191 days.
+const SEARCH_SPANS_MS = [DAY_MS, ...Array<number>(25).fill(8 * DAY_MS)];
 
 /** Returns the sunrises and sunsets within `interval` in ascending order. Kinds alternate. */
 export function listSolarEvents(coordinates: Coordinates, interval: Interval): SolarEvent[] {
@@ -22,22 +23,26 @@ export function listSolarEvents(coordinates: Coordinates, interval: Interval): S
 
 /** Returns the first event at or after `epochMs`, however many days away. */
 export function findNextSolarEvent(coordinates: Coordinates, epochMs: number): SolarEvent {
+  let startMs = epochMs;
   for (const spanMs of SEARCH_SPANS_MS) {
-    const event = listSolarEvents(coordinates, { startMs: epochMs, endMs: epochMs + spanMs })[0];
+    const event = listSolarEvents(coordinates, { startMs, endMs: startMs + spanMs })[0];
     if (event) {
       return event;
     }
+    startMs += spanMs;
   }
   throw new RangeError(`No solar event after epochMs ${epochMs} at lat ${coordinates.lat}`);
 }
 
 /** Returns the last event before `epochMs`, however many days ago. */
 export function findPreviousSolarEvent(coordinates: Coordinates, epochMs: number): SolarEvent {
+  let endMs = epochMs;
   for (const spanMs of SEARCH_SPANS_MS) {
-    const event = listSolarEvents(coordinates, { startMs: epochMs - spanMs, endMs: epochMs }).pop();
+    const event = listSolarEvents(coordinates, { startMs: endMs - spanMs, endMs }).pop();
     if (event) {
       return event;
     }
+    endMs -= spanMs;
   }
   throw new RangeError(`No solar event before epochMs ${epochMs} at lat ${coordinates.lat}`);
 }
