@@ -29,6 +29,7 @@ function importWithRejectedNames(rejectedNames: string[]): Promise<typeof import
 
 afterEach(() => {
   vi.restoreAllMocks();
+  vi.resetModules();
 });
 
 describe("getUtcOffsetMinutes", () => {

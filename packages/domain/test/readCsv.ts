@@ -7,12 +7,16 @@ export function readCsv<Column extends string>(
   path: string,
   columns: Column[],
 ): Record<Column, string>[] {
-  function checkHeader(header: string[]): Column[] {
+  function checkHeader(header: string[]): string[] {
     const missingColumns = columns.filter((column) => !header.includes(column));
     if (missingColumns.length > 0) {
       throw new Error(`CSV file "${path}" lacks the columns ${missingColumns.join(", ")}`);
     }
-    return header as Column[];
+    return header;
   }
-  return parse(readFileSync(path), { bom: true, columns: checkHeader, skip_empty_lines: true });
+  return parse<Record<string, string>>(readFileSync(path), {
+    bom: true,
+    columns: checkHeader,
+    skip_empty_lines: true,
+  });
 }

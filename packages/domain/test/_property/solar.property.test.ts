@@ -107,9 +107,9 @@ test("the day details and the arc agree about whether the sun is up", () => {
   assertProperty(
     fc.property(locationArbitrary, instantArbitrary, (location, nowMs) => {
       const { lightBands } = getDayDetails(location, getDayBounds(nowMs, location.tz), location.tz);
-      const isSunUp = lightBands.horizon.some((band) => containsInstant(band, nowMs));
+      const isInDaylight = lightBands.horizon.some((band) => containsInstant(band, nowMs));
 
-      expect(isSunUp).toBe(computeSkyArcAt(location, nowMs).body === "sun");
+      expect(isInDaylight).toBe(computeSkyArcAt(location, nowMs).body === "sun");
     }),
     100,
   );
