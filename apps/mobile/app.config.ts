@@ -67,8 +67,8 @@ const config: ExpoConfig = {
       NSPrivacyAccessedAPITypes: [
         {
           NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
-          // The app's own defaults, and those of the App Group.
-          NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
+          // The app's own defaults, which React Native and the Expo libraries use.
+          NSPrivacyAccessedAPITypeReasons: ["CA92.1"],
         },
       ],
     },

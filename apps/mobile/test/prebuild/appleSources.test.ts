@@ -38,12 +38,12 @@ test("the two copies of the activity attributes are identical", () => {
   );
 });
 
-test("the extension reads the defaults key that the module writes", () => {
-  const pattern = /forKey: "(\w+)"/g;
+test("the extension reads the file that the module writes", () => {
+  const pattern = /appendingPathComponent\("([^"]+)"/g;
 
   expect([listMatches(WIDGET_FILES, pattern), listMatches(MODULE_FILES, pattern)]).toEqual([
-    ["widgetSnapshot"],
-    ["widgetSnapshot"],
+    ["widgetSnapshot.json"],
+    ["widgetSnapshot.json"],
   ]);
 });
 
