@@ -9,6 +9,8 @@ export type WidgetLabels = {
   noSunsetToday: string;
   /** The screen-reader label of the sun marker, with {{percent}}. */
   sunPosition: string;
+  /** Replaces sunPosition during polar day. */
+  fixedSun: string;
   /** The screen-reader label of the moon marker, with {{percent}}. */
   moonIllumination: string;
   /** The stale state of the Live Activity. */

@@ -15,6 +15,7 @@ const LABELS: WidgetLabels = {
   noSunriseToday: "No sunrise today",
   noSunsetToday: "No sunset today",
   sunPosition: "Sun marker, {{percent}} percent of daylight",
+  fixedSun: "The sun is above the horizon",
   moonIllumination: "Moon, {{percent}} percent illuminated",
   dayEnded: "The day has ended",
   openToRestart: "Open Noonmark to start today’s countdown.",

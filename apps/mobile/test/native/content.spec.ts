@@ -81,6 +81,14 @@ describe.each(NATIVE_LANGUAGES)("%s", (language) => {
     expect(marker?.accessibilityLabel).toBe("Sun marker, 62 percent of daylight");
   });
 
+  test("labels the sun without a percentage during polar day", () => {
+    const snapshotJson = JSON.stringify(createSnapshot({ coordinates: { lat: 78, lon: 16 } }));
+
+    const { marker } = runProbe(language, snapshotJson, "2027-06-21T22:00:00Z");
+
+    expect(marker?.accessibilityLabel).toBe("The sun is above the horizon");
+  });
+
   test("labels the moon with its illumination", () => {
     const { marker } = runProbe(language, SNAPSHOT_JSON, "2027-03-16T23:00:00Z");
 
