@@ -27,25 +27,24 @@ describe.each(THEME_IDS)("%s", (id) => {
     ground: gradients.flatMap(({ ground }) => ground),
   };
 
-  describe.each(["sky", "ground"] as const)("on the %s", (area) => {
-    const backgrounds = [...new Set(stopsByArea[area].map(({ color }) => color))];
+  const { secondaryTextOpacity } = getSkyStyle(theme);
 
-    test.each([
-      { role: "foreground", color: theme.foreground, opacity: 1 },
-      {
-        role: "secondary",
-        color: theme.foreground,
-        opacity: getSkyStyle(theme).secondaryTextOpacity,
-      },
-      { role: "accent", color: theme.accent, opacity: 1 },
-    ])(`$role text has ${minContrastRatio}:1 contrast at every minute`, ({ color, opacity }) => {
-      const ratios = backgrounds.map((background) =>
+  // The header is the only text on the sky, and it uses the foreground alone.
+  test.each([
+    { area: "sky", role: "foreground", color: theme.foreground, opacity: 1 },
+    { area: "ground", role: "foreground", color: theme.foreground, opacity: 1 },
+    { area: "ground", role: "secondary", color: theme.foreground, opacity: secondaryTextOpacity },
+    { area: "ground", role: "accent", color: theme.accent, opacity: 1 },
+  ] as const)(
+    `$role text on the $area has ${minContrastRatio}:1 contrast at every minute`,
+    ({ area, color, opacity }) => {
+      const ratios = stopsByArea[area].map(({ color: background }) =>
         getContrastRatio(mixColors(background, color, opacity), background),
       );
 
       expect(Math.min(...ratios)).toBeGreaterThanOrEqual(minContrastRatio);
-    });
-  });
+    },
+  );
 
   test("has stops that ascend from minute 0", () => {
     const stopMinutes = theme.stops.map(({ minuteOfDay }) => minuteOfDay);

@@ -43,8 +43,8 @@ export const THEMES: Record<ThemeId, Theme> = {
       { minuteOfDay: 290, colors: ["#0b1233", "#3a3a7c", "#0b0e28"] },
       { minuteOfDay: 360, colors: ["#2b3a80", "#ffa070", "#221c52"] },
       { minuteOfDay: 420, colors: ["#2450ac", "#ffc9c0", "#14337c"] },
-      { minuteOfDay: 500, colors: ["#1654af", "#b9dcff", "#0f3b82"] },
-      { minuteOfDay: 720, colors: ["#1156b3", "#a3dcff", "#0d3f85"] },
+      { minuteOfDay: 500, colors: ["#1757b4", "#b9dcff", "#0f3b82"] },
+      { minuteOfDay: 720, colors: ["#1259b8", "#a3dcff", "#0d3f85"] },
       { minuteOfDay: 930, colors: ["#1753b0", "#b9d8ff", "#103a82"] },
       { minuteOfDay: 1015, colors: ["#2d47a3", "#ffbfae", "#1b2a70"] },
       { minuteOfDay: 1080, colors: ["#3a2d72", "#ff8a55", "#271446"] },
@@ -59,7 +59,7 @@ export const THEMES: Record<ThemeId, Theme> = {
     highContrast: false,
     isLight: true,
     foreground: "#0c2340",
-    accent: "#703105",
+    accent: "#8f3f06",
     stops: [
       { minuteOfDay: 0, colors: ["#8fb4e3", "#dbe8f8", "#eef2f8"] },
       { minuteOfDay: 720, colors: ["#74bdf7", "#e6f6ff", "#fffaf0"] },
@@ -100,7 +100,7 @@ export const THEMES: Record<ThemeId, Theme> = {
     highContrast: false,
     isLight: true,
     foreground: "#2e1a3b",
-    accent: "#6e2135",
+    accent: "#8c2a44",
     stops: [
       { minuteOfDay: 0, colors: ["#a9a3d6", "#dccbe8", "#e9e2f2"] },
       { minuteOfDay: 360, colors: ["#bdb0ec", "#ffc3a6", "#fff0ea"] },
