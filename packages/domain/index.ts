@@ -13,6 +13,7 @@ export * from "./settings/parseSettings";
 export * from "./settings/recentDestinations";
 export * from "./settings/settings";
 export * from "./settings/solarLocation";
+export { isSunUp } from "./solar/altitudeCrossings";
 export * from "./solar/dayDetails";
 export * from "./solar/skyArc";
 export * from "./solar/solarDay";

@@ -33,8 +33,6 @@ export type DisplayPreferences = {
 export type Display = {
   getPreferences: () => Promise<DisplayPreferences>;
   subscribe: (listener: () => void) => Unsubscribe;
-  /** Sets the color of the window behind the app, which shows during rotation. */
-  setWindowColor: (color: string) => void;
 };
 
 export type ScreenReader = {

@@ -1,0 +1,19 @@
+import type { AppShell } from "@noonmark/platform";
+import Constants from "expo-constants";
+import * as SplashScreen from "expo-splash-screen";
+import { Linking } from "react-native";
+
+import { loadFonts } from "./fonts";
+
+export function createAppShell(): AppShell {
+  // The splash screen stays until the app calls hideSplashScreen.
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    version: Constants.expoConfig?.version ?? "",
+    loadFonts,
+    hideSplashScreen: () => SplashScreen.hide(),
+    openSystemSettings: () => void Linking.openSettings(),
+    openUrl: (url) => void Linking.openURL(url),
+  };
+}
