@@ -5,7 +5,12 @@ import { type ClockFormatter, createClockFormatter } from "./clockFormatter";
 import { createDateFormatter, type DateFormatter } from "./dateFormatter";
 import { createQuantityFormatter, type QuantityFormatter } from "./quantityFormatter";
 
-export type Formatter = ClockFormatter & DateFormatter & QuantityFormatter;
+export type Formatter = ClockFormatter &
+  DateFormatter &
+  QuantityFormatter & {
+    /** Returns the values of a message with {{weekday}} and {{time}}. */
+    formatWeekdayAndTime: (epochMs: number, timeZone: string) => { weekday: string; time: string };
+  };
 
 type FormatterOptions = { language: Language; languageTags: string[]; uses24HourClock: boolean };
 
@@ -14,9 +19,15 @@ export function createFormatter(
   { language, languageTags, uses24HourClock }: FormatterOptions,
 ): Formatter {
   const t = instance.getFixedT(language, "format");
+  const clockFormatter = createClockFormatter(t, language, uses24HourClock);
+  const dateFormatter = createDateFormatter(language, languageTags);
   return {
-    ...createClockFormatter(t, language, uses24HourClock),
-    ...createDateFormatter(language, languageTags),
+    ...clockFormatter,
+    ...dateFormatter,
     ...createQuantityFormatter(t),
+    formatWeekdayAndTime: (epochMs, timeZone) => ({
+      weekday: dateFormatter.formatDate(epochMs, timeZone, "weekday"),
+      time: clockFormatter.formatTime(epochMs, timeZone),
+    }),
   };
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { BACKDROP_COLOR } from "../../theme/palettes";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { ModalLayer, type ModalProps } from "./ModalLayer";
+
+type ConfirmDialogProps = ModalProps & {
+  body: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+};
+
+export function ConfirmDialog({
+  body,
+  confirmLabel,
+  onConfirm,
+  ...modalProps
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { label, onClose } = modalProps;
+
+  return (
+    <ModalLayer animationType="fade" {...modalProps}>
+      <View className="flex-1 items-center justify-center px-5 py-14">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0"
+          style={{ backgroundColor: BACKDROP_COLOR }}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          className="w-full max-w-dialog shrink rounded-sheet border border-divider bg-surface"
+        >
+          <ScrollView contentContainerClassName="gap-2 p-5" alwaysBounceVertical={false}>
+            <AppText role="heading" size="heading" weight="semibold">
+              {label}
+            </AppText>
+            <AppText size="detail" tone="secondary">
+              {body}
+            </AppText>
+            <View className="flex-row flex-wrap gap-2 pt-3">
+              <Button variant="outlined" label={t("cancel")} onPress={onClose} className="grow" />
+              <Button label={confirmLabel} onPress={onConfirm} className="grow" />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}

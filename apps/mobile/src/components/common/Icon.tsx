@@ -1,0 +1,28 @@
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+
+import { usePalette } from "../../contexts/PaletteContext";
+import type { Tone } from "./AppText";
+
+export type Glyph = ComponentType<{ size: number; color: string; strokeWidth: number }>;
+
+type IconProps = { glyph: Glyph; size?: number; tone?: Tone };
+
+/** A decorative Lucide icon; the control around it carries the label. */
+export function Icon({ glyph: Glyph, size = 20, tone = "primary" }: IconProps): ReactElement {
+  const { colors } = usePalette();
+  const color = tone === "inverse" ? colors.background : colors[tone];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} strokeWidth={1.8} />
+    </View>
+  );
+}
+
+export function IconBadge({ glyph }: { glyph: Glyph }): ReactElement {
+  return (
+    <View className="h-10 w-10 items-center justify-center rounded-full bg-accentBackground">
+      <Icon glyph={glyph} tone="accent" />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+/** Every test ID of the app. Component tests, Chromium tests and Maestro flows share these. */
+export const TEST_IDS = {
+  onboarding: { continue: "onboarding.continue" },
+  main: {
+    screen: "main.screen",
+    countdown: "main.countdown",
+    arc: "main.arc",
+    sun: "main.sun",
+    moon: "main.moon",
+    settings: "main.settings",
+    destination: "main.destination",
+    destinationChip: "main.destinationChip",
+    setLocation: "main.setLocation",
+    previewBadge: "main.previewBadge",
+  },
+  arcGestures: { tap: "arc.tap", longPress: "arc.longPress", drag: "arc.drag" },
+  progress: {
+    pager: "progress.pager",
+    page: (style: string): string => `progress.${style}`,
+    dot: (state: string): string => `progress.dot.${state}`,
+    daylight: "progress.daylight",
+  },
+  navigation: { back: "navigation.back", edgeSwipe: "navigation.edgeSwipe" },
+  sheet: { handle: "sheet.handle" },
+  facts: { text: "facts.text", next: "facts.next" },
+  details: {
+    chart: "details.chart",
+    event: (kind: string): string => `details.${kind}`,
+    funFact: "details.funFact",
+  },
+  settings: {
+    theme: (themeId: string): string => `settings.theme.${themeId}`,
+    language: (language: string): string => `settings.language.${language}`,
+    liveCountdown: "settings.liveCountdown",
+    alerts: "settings.alerts",
+    destination: "settings.destination",
+    manualCity: "settings.manualCity",
+    about: "settings.about",
+    licenses: "settings.licenses",
+  },
+  alerts: {
+    toggle: (event: string): string => `alerts.${event}.toggle`,
+    earlier: (event: string): string => `alerts.${event}.earlier`,
+    later: (event: string): string => `alerts.${event}.later`,
+  },
+  places: {
+    search: "places.search",
+    row: (placeId: string): string => `places.row.${placeId}`,
+  },
+} as const;
