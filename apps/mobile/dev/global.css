@@ -22,3 +22,16 @@
 body {
   user-select: none;
 }
+
+/* A phone draws no focus ring around a text field, a modal or a heading. */
+input:focus,
+[role="dialog"]:focus,
+[tabindex="-1"]:focus,
+[aria-modal] :focus:not([role], button) {
+  outline: none;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+[role="switch"] [style*="rgb(0, 150, 136)"] {
+  filter: brightness(0) invert(1) drop-shadow(0 1px 1px #00000080);
+}

@@ -1,5 +1,4 @@
-import { type DayDetails, SECOND_MS, type SolarLocation } from "@noonmark/domain";
-import MapPin from "lucide-react-native/icons/map-pin";
+import { type DayDetails, SECOND_MS } from "@noonmark/domain";
 import type { ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,6 @@ import { View } from "react-native";
 import { useLocale } from "../../contexts/LocaleContext";
 import { useDisplayPreferences } from "../../hooks/useDisplayPreferences";
 import { AppText } from "../common/AppText";
-import { Icon } from "../common/Icon";
 import { LightStrip } from "./LightStrip";
 import type { SelectedDay } from "./useDayDetails";
 
@@ -21,14 +19,13 @@ function getChangeDirection(changeMs: number): "more" | "less" | "same" {
   return changeMs > 0 ? "more" : "less";
 }
 
-type DaylightSummaryProps = { day: SelectedDay; details: DayDetails; location: SolarLocation };
+type DaylightSummaryProps = { day: SelectedDay; details: DayDetails };
 
-export function DaylightSummary({ day, details, location }: DaylightSummaryProps): ReactElement {
+export function DaylightSummary({ day, details }: DaylightSummaryProps): ReactElement {
   const { t } = useTranslation("details");
   const { formatter } = useLocale();
   const { fontScale } = useDisplayPreferences();
   const { daylightMs, daylightChangeMs } = details;
-  const city = "place" in location ? location.place.name : "";
 
   return (
     <View className="gap-2.5">
@@ -50,12 +47,6 @@ export function DaylightSummary({ day, details, location }: DaylightSummaryProps
         </AppText>
       </View>
       <LightStrip day={day} lightBands={details.lightBands} />
-      <View className="flex-row items-center justify-center gap-1">
-        <Icon glyph={MapPin} size={13} tone="secondary" />
-        <AppText size="caption" tone="secondary" className="shrink">
-          {t(`source.${location.source}`, { city })}
-        </AppText>
-      </View>
     </View>
   );
 }

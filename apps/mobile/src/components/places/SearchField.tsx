@@ -43,7 +43,7 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElem
         autoCorrect={false}
         enterKeyHint="search"
         className="min-h-12 min-w-0 flex-1 text-input text-primary"
-        style={[fontStyle, { outlineWidth: 0 }]}
+        style={fontStyle}
       />
       {text !== "" && (
         <IconButton

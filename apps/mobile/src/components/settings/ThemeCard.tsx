@@ -63,7 +63,7 @@ export function ThemeCard(): ReactElement {
                 size="caption"
                 weight={isSelected ? "medium" : "regular"}
                 tone={isSelected ? "accent" : "primary"}
-                className="max-w-full text-center"
+                className="max-w-full px-0.5 text-center"
               >
                 {t(THEMES[themeId].nameKey)}
               </AppText>
