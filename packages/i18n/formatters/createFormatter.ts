@@ -1,4 +1,4 @@
-import type { Language } from "@noonmark/domain";
+import { type Language, roundToMinute } from "@noonmark/domain";
 import type { i18n } from "i18next";
 
 import { type ClockFormatter, createClockFormatter } from "./clockFormatter";
@@ -26,7 +26,8 @@ export function createFormatter(
     ...dateFormatter,
     ...createQuantityFormatter(t),
     formatWeekdayAndTime: (epochMs, timeZone) => ({
-      weekday: dateFormatter.formatDate(epochMs, timeZone, "weekday"),
+      // formatTime rounds to the minute, which can cross midnight.
+      weekday: dateFormatter.formatDate(roundToMinute(epochMs), timeZone, "weekday"),
       time: clockFormatter.formatTime(epochMs, timeZone),
     }),
   };

@@ -39,7 +39,9 @@ export function createDateFormatter(
         ...DATE_STYLES[style],
         timeZone: "UTC",
       });
-      return formatters[style].format(getWallClock(epochMs, timeZone));
+      const text = formatters[style].format(getWallClock(epochMs, timeZone));
+      // French requires an ordinal for day 1 ("1er mars"), which Intl does not produce.
+      return language === "fr" ? text.replace(/\b1\b/, "1er") : text;
     },
   };
 }
