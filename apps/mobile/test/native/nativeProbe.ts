@@ -35,6 +35,8 @@ export type ProbeResult = {
   nextEvent?: { label: string; value: string };
   /** Swift only. */
   timelineMs?: number[];
+  /** Kotlin only. */
+  alarmWindow?: Interval;
   /** Kotlin only, keyed by the size in dp. */
   layouts?: Record<string, string>;
 };

@@ -32,6 +32,20 @@ describe.each(NATIVE_LANGUAGES)("%s", (language) => {
   });
 });
 
+// Midnight in Berlin is 23:00:00 UTC.
+test.each([
+  ["lasts 10 minutes during the day", "09:05:00", "09:15:00", "09:25:00"],
+  ["starts halfway to midnight in the last quarter hour", "22:45:00", "22:52:30", "23:00:01"],
+  ["keeps the last quarter-hour refresh", "22:30:00", "22:45:00", "22:55:00"],
+  ["shrinks after an early delivery", "22:59:00", "22:59:30", "23:00:01"],
+  ["has a positive length in the last millisecond", "22:59:59.999", "23:00:00", "23:00:01"],
+])("the Kotlin alarm window %s", (_, utcTime, expectedStart, expectedEnd) => {
+  expect(runProbe("Kotlin", SNAPSHOT_JSON, `2027-03-16T${utcTime}Z`).alarmWindow).toEqual({
+    startMs: Date.parse(`2027-03-16T${expectedStart}Z`),
+    endMs: Date.parse(`2027-03-16T${expectedEnd}Z`),
+  });
+});
+
 describe("the Swift timeline", () => {
   const startTime = "2027-03-16T09:05:00Z";
   const listTimelineMs = (snapshotJson: string): number[] =>

@@ -111,6 +111,15 @@ test("the module listens for boot, locale, update, zone and clock changes", () =
   ]);
 });
 
+test("a device transfer excludes the settings database and the snapshot", () => {
+  const rulesFile = path.join(RESOURCE_DIRECTORY, "xml/countdown_data_extraction_rules.xml");
+
+  expect(listMatches([rulesFile], /<exclude domain="(\w+)" path="\."/g)).toEqual([
+    "database",
+    "sharedpref",
+  ]);
+});
+
 test("the core package imports only the standard libraries", () => {
   expect(listMatches(listFiles(KOTLIN_CORE_DIRECTORY, ".kt"), /^import (\w+)/gm)).toEqual([
     "java",

@@ -21,13 +21,15 @@ fun main() {
 
 private fun describeContent(snapshot: WidgetSnapshot?, nowMs: Long, zone: ZoneId): Map<String, *> {
   val content = getDayContent(snapshot, nowMs, zone)
+  val refreshMs = findNextRefreshMs(snapshot, nowMs, zone)
   return mapOf(
-    "day" to mapOf("startMs" to content.day.startMs, "endMs" to content.day.endMs),
+    "day" to describeInterval(content.day),
     "elapsedFraction" to content.elapsedFraction,
     "foreground" to formatColor(content.palette.foreground),
     "background" to listOf(content.palette.top, content.palette.bottom).map(::formatColor),
     "sky" to content.palette.sky.map { formatColor(it.color) },
-    "nextRefreshMs" to findNextRefreshMs(snapshot, nowMs, zone),
+    "nextRefreshMs" to refreshMs,
+    "alarmWindow" to describeInterval(getAlarmWindow(nowMs, refreshMs, content.day.endMs)),
     "layouts" to PROBED_SIZES.associate {
       "${it.widthDp}x${it.heightDp}" to selectWidgetLayout(it, content).name
     },
@@ -36,6 +38,9 @@ private fun describeContent(snapshot: WidgetSnapshot?, nowMs: Long, zone: ZoneId
     "nextEvent" to content.nextEvent?.let { mapOf("label" to it.label, "value" to it.value) },
   ).filterValues { it != null }
 }
+
+private fun describeInterval(interval: Interval): Map<String, *> =
+  mapOf("startMs" to interval.startMs, "endMs" to interval.endMs)
 
 private fun describeMarker(marker: SkyMarker): Map<String, *> {
   val center = SkyGeometry(360.0, 200.0).getArcPoint(marker.position)
