@@ -107,10 +107,17 @@ const config: ExpoConfig = {
     "expo-background-task",
     [
       "expo-splash-screen",
-      { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: SPLASH_BACKGROUND },
+      { image: "./assets/splash-icon.png", imageWidth: 288, backgroundColor: SPLASH_BACKGROUND },
     ],
-    // The widgets use java.time, which needs API 26.
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-build-properties",
+      {
+        // The widgets use java.time, which needs API 26.
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     "./modules/day-countdown/app.plugin.js",
     "@bacons/apple-targets",
   ],

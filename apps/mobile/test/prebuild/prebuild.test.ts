@@ -47,6 +47,29 @@ describe("iOS", () => {
     });
   });
 
+  test("the extension has the app's version and build number", () => {
+    const { CFBundleShortVersionString, CFBundleVersion } = readPlist("ios/Noonmark/Info.plist");
+    const { MARKETING_VERSION, CURRENT_PROJECT_VERSION } = readReleaseSettings("NoonmarkWidget");
+
+    expect([MARKETING_VERSION, String(CURRENT_PROJECT_VERSION)]).toEqual([
+      CFBundleShortVersionString,
+      CFBundleVersion,
+    ]);
+  });
+
+  test("the app adopts the scene life cycle that the iOS 27 SDK requires", () => {
+    expect(readPlist("ios/Noonmark/Info.plist")).toHaveProperty("UIApplicationSceneManifest");
+    expect(project.readFile("ios/Noonmark/AppDelegate.swift")).toContain(
+      "ExpoReactNativeFactoryProvider",
+    );
+  });
+
+  test("the Podfile targets iOS 17, below which autolinking skips the module's pod", () => {
+    expect(JSON.parse(project.readFile("ios/Podfile.properties.json"))).toMatchObject({
+      "ios.deploymentTarget": "17.0",
+    });
+  });
+
   test("the app embeds the extension", () => {
     expect(project.readFile("ios/Noonmark.xcodeproj/project.pbxproj")).toContain(
       "NoonmarkWidget.appex in Embed Foundation Extensions",
