@@ -1,9 +1,20 @@
-import type { AlertScheduler } from "@noonmark/platform";
+import type { AlertScheduler, PermissionStatus } from "@noonmark/platform";
 import * as Notifications from "expo-notifications";
 
-import { toPermissionStatus } from "./permissionStatus";
-
 const CHANNEL_ID = "solar-alerts";
+
+function toPermissionStatus({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  if (granted) {
+    // On Android `granted` ignores the app's notification switch, which `status` includes.
+    return status === "granted" ? "granted" : "denied";
+  }
+  // Android 13 and later report the status "denied" before the first prompt.
+  return canAskAgain ? "undetermined" : "denied";
+}
 
 export function createAlertScheduler(): AlertScheduler {
   // Without a handler, an alert that fires while the app is open is not displayed.

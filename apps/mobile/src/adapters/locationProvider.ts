@@ -2,16 +2,14 @@ import type { Coordinates } from "@noonmark/domain";
 import type { LocationProvider } from "@noonmark/platform";
 import * as Location from "expo-location";
 
-import { toPermissionStatus } from "./permissionStatus";
-
 function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lon: coords.longitude };
 }
 
 export function createLocationProvider(): LocationProvider {
   return {
-    getPermission: () => Location.getForegroundPermissionsAsync().then(toPermissionStatus),
-    requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermissionStatus),
+    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
     getLastPosition: () =>
       Location.getLastKnownPositionAsync().then((position) => position && toCoordinates(position)),
     getCurrentPosition: () =>

@@ -17,6 +17,16 @@ export async function prepareApp(services: AppServices): Promise<void> {
   services.clockStore.refresh();
 }
 
+async function saveBeforeSuspension(services: AppServices): Promise<void> {
+  const { settingsStore, alertSync, widgetSync } = services;
+  const wasRead = settingsStore.isFieldKnown("schemaVersion");
+  await settingsStore.synchronize();
+  // The sync triggers have stopped, so they miss the settings that a retried read returns.
+  if (!wasRead && settingsStore.isFieldKnown("schemaVersion")) {
+    await Promise.all([alertSync.reschedule(), widgetSync.refresh()]);
+  }
+}
+
 function startForegroundWork(services: AppServices): () => void {
   const { adapters, settingsStore, clockStore, locationStore, alertSync, widgetSync } = services;
   const handleDisplayChange = (): void => void refreshDisplayPreferences(services);
@@ -33,7 +43,7 @@ function startForegroundWork(services: AppServices): () => void {
     locationStore.stop();
     unsubscribeFromDisplay();
     stopSyncTriggers();
-    void settingsStore.synchronize();
+    void saveBeforeSuspension(services);
   };
 }
 

@@ -34,8 +34,9 @@ export function createClockStore({ clock, localization }: Adapters): ClockStore 
     minuteMs.set(floorToMinute(nowMs));
   }
 
-  function scheduleTick(): void {
-    cancelTimer = clock.startTimer(handleTick, SECOND_MS - (clock.getNowMs() % SECOND_MS));
+  /** Precedes the notifications, so that a listener that throws does not stop the clock. */
+  function scheduleTick(nowMs: number): void {
+    cancelTimer = clock.startTimer(handleTick, SECOND_MS - (nowMs % SECOND_MS));
   }
 
   function stop(): void {
@@ -44,9 +45,9 @@ export function createClockStore({ clock, localization }: Adapters): ClockStore 
 
   function start(): void {
     stop();
+    scheduleTick(clock.getNowMs());
     refresh();
     resumeCount.set(resumeCount.get() + 1);
-    scheduleTick();
   }
 
   function handleTick(): void {
@@ -56,12 +57,12 @@ export function createClockStore({ clock, localization }: Adapters): ClockStore 
       start();
       return;
     }
+    scheduleTick(nowMs);
     if (floorToMinute(nowMs) === minuteMs.get()) {
       secondMs.set(floorToSecond(nowMs));
     } else {
       refresh();
     }
-    scheduleTick();
   }
 
   return { secondMs, minuteMs, locale, resumeCount, refresh, start, stop };

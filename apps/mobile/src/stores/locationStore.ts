@@ -51,7 +51,10 @@ export function createLocationStore(
   function finishLookup(): void {
     cancelTimeout?.();
     updateState({ isLookingUp: false });
-    if (!state.get().position && settingsStore.settings.get().lastLocationLookupSucceeded) {
+    const isFailureRecorded =
+      settingsStore.isFieldKnown("lastLocationLookupSucceeded") &&
+      !settingsStore.settings.get().lastLocationLookupSucceeded;
+    if (!state.get().position && !isFailureRecorded) {
       settingsStore.update({ lastLocationLookupSucceeded: false });
     }
   }

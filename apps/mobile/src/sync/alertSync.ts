@@ -91,11 +91,15 @@ export function createAlertSync(dependencies: SyncDependencies): AlertSync {
     const { settings, coordinates, nowMs } = context;
     const canSchedule = permission === "granted" && coordinates !== null;
     const plan = canSchedule ? planAlerts({ rules: settings.alerts, coordinates, nowMs }) : [];
-    await configureChannel(context);
-    await cancelUnplannedAlerts(plan);
+    // The steps are independent: a failure in one must not keep an old alert or lose a new one.
+    const results = await Promise.allSettled([
+      configureChannel(context),
+      cancelUnplannedAlerts(plan),
+    ]);
     const scheduledAlerts = await scheduleAlerts(plan, context);
     saveScheduledIds(scheduledAlerts);
-    updateStatus({ hasFailure: scheduledAlerts.length < plan.length });
+    const hasFailedStep = results.some((result) => result.status === "rejected");
+    updateStatus({ hasFailure: hasFailedStep || scheduledAlerts.length < plan.length });
   }
 
   const reschedule = createSerialTask(() =>

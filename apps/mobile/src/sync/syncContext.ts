@@ -36,12 +36,10 @@ export function readSyncContext(dependencies: SyncDependencies): SyncContext {
   const locale = clockStore.locale.get();
   const nowMs = adapters.clock.getNowMs();
 
-  // A background launch looks up no position. Without the stored one, the alerts of a user who
-  // allows location would move to a manual city that the foreground ignores.
-  const usesStoredPosition =
-    !adapters.lifecycle.isForeground() && settings.lastLocationLookupSucceeded;
-  const devicePosition =
-    locationStore.state.get().position ?? (usesStoredPosition ? settings.lastKnownLocation : null);
+  // The stored position counts as the device's until a lookup fails. Otherwise every launch and
+  // background run would move the alerts of a user who allows location to the manual city.
+  const storedPosition = settings.lastLocationLookupSucceeded ? settings.lastKnownLocation : null;
+  const devicePosition = locationStore.state.get().position ?? storedPosition;
   const location = resolveLocalSolarLocation(devicePosition, settings);
 
   return {

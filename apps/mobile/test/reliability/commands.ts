@@ -1,0 +1,104 @@
+import { DAY_MS, LANGUAGES, type Place, THEME_IDS } from "@noonmark/domain";
+import fc from "fast-check";
+
+import type { ModelSettings } from "./appModel";
+import { BERLIN, KATHMANDU, SEATTLE, SYDNEY } from "./appProcess";
+
+/** Contains a DST change of Berlin, of Seattle and of Sydney. */
+export const CLOCK_RANGE = { startMs: Date.UTC(2027, 2, 10), endMs: Date.UTC(2027, 3, 10) };
+
+export type SettingChange = Partial<ModelSettings>;
+
+export type Command =
+  | { type: "changeSettings"; changes: SettingChange[] }
+  | { type: "setLocationPermission" | "setNotificationPermission"; isAllowed: boolean }
+  | { type: "moveDevice"; city: Place | null }
+  | { type: "setTimeZone"; timeZone: string }
+  | { type: "setClock"; epochMs: number }
+  | { type: "setStorageFailures"; failsReads: boolean; failsWrites: boolean; leavesApp: boolean }
+  | { type: "open" | "openBriefly" | "leave" | "terminate" | "relaunch" }
+  | { type: "runBackgroundTask" | "pressStopAction" };
+
+export type Scenario = { stored: Partial<ModelSettings>; commands: Command[] };
+
+const cityArbitrary = fc.constantFrom(BERLIN, SEATTLE, SYDNEY, KATHMANDU);
+const optionalCityArbitrary = fc.option(cityArbitrary, { freq: 3 });
+const offsetArbitrary = fc.constantFrom(null, -120, -15, 0, 45, 120);
+
+const settingArbitraries = {
+  themeId: fc.constantFrom(...THEME_IDS),
+  language: fc.constantFrom("system" as const, ...LANGUAGES),
+  liveActivityEnabled: fc.boolean(),
+  destination: optionalCityArbitrary,
+  manualSolarPlace: optionalCityArbitrary,
+  sunrise: offsetArbitrary,
+  sunset: offsetArbitrary,
+};
+
+const changeArbitrary: fc.Arbitrary<SettingChange> = fc.oneof(
+  ...Object.entries(settingArbitraries).map(([field, arbitrary]: [string, fc.Arbitrary<unknown>]) =>
+    arbitrary.map((value) => ({ [field]: value })),
+  ),
+);
+
+// The half second keeps every check between two ticks, after the delayed snapshot write.
+const instantArbitrary = fc.oneof(
+  fc
+    .integer({ min: CLOCK_RANGE.startMs / 1000, max: CLOCK_RANGE.endMs / 1000 })
+    .map((seconds) => seconds * 1000 + 500),
+  // 30 s before a midnight in Berlin.
+  fc.nat(15).map((dayIndex) => Date.parse("2027-03-12T22:59:30.500Z") + dayIndex * DAY_MS),
+);
+
+function createTypeArbitrary<const Type>(...types: Type[]): fc.Arbitrary<Type> {
+  return fc.constantFrom(...types);
+}
+
+const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      type: createTypeArbitrary("changeSettings"),
+      changes: fc.array(changeArbitrary, { minLength: 1, maxLength: 3 }),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: createTypeArbitrary("setLocationPermission", "setNotificationPermission"),
+      isAllowed: fc.boolean(),
+    }),
+  },
+  fc.record({ type: createTypeArbitrary("moveDevice"), city: optionalCityArbitrary }),
+  fc.record({
+    type: createTypeArbitrary("setTimeZone"),
+    timeZone: cityArbitrary.map(({ tz }) => tz),
+  }),
+  fc.record({ type: createTypeArbitrary("setClock"), epochMs: instantArbitrary }),
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      type: createTypeArbitrary("setStorageFailures"),
+      failsReads: fc.boolean(),
+      failsWrites: fc.boolean(),
+      leavesApp: fc.boolean(),
+    }),
+  },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: createTypeArbitrary("open", "openBriefly", "leave", "terminate", "relaunch"),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({ type: createTypeArbitrary("runBackgroundTask", "pressStopAction") }),
+  },
+);
+
+export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.noBias(
+  fc.record({
+    stored: fc.record(settingArbitraries),
+    commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 10, size: "max" }),
+  }),
+);
