@@ -1,6 +1,40 @@
 import { defineConfig, type TestProjectConfiguration } from "vitest/config";
 import { presets, reactNative } from "vitest-native";
 
+// Santiago skips midnight when DST starts, and Lord Howe's DST is 30 minutes.
+const SANTIAGO = "America/Santiago";
+const LORD_HOWE = "Australia/Lord_Howe";
+const ENVIRONMENT_TEST = "apps/mobile/test/support/environment.test.ts";
+
+// vitest-native has no option for these two messages. The packages that it reports as duplicated
+// are replaced by its presets, and its import of react-native reads every deprecated export.
+const IGNORED_LOG_PATTERNS = [
+  /^\[vitest-native\] 'react-native-(reanimated|worklets)' resolves to two different files/,
+  /^ProgressBarAndroid has been extracted from react-native core/,
+];
+
+/** Returns the options that give a project the process zone `timeZone` and Hermes's Intl. */
+function createDeviceOptions(timeZone: string, otherSetupFiles: string[] = []) {
+  return {
+    // A worker thread cannot change its time zone, so each worker must be a process.
+    pool: "forks",
+    env: { TZ: timeZone },
+    setupFiles: ["apps/mobile/test/support/hermesIntl.ts", ...otherSetupFiles],
+  };
+}
+
+function createDomainProject(name: string, timeZone: string): TestProjectConfiguration {
+  return {
+    extends: true,
+    test: {
+      name,
+      include: ["packages/domain/**/*.test.ts", ENVIRONMENT_TEST],
+      isolate: false,
+      ...createDeviceOptions(timeZone, ["apps/mobile/test/support/resetModules.ts"]),
+    },
+  };
+}
+
 /** Renders the app on React Native's own JavaScript for `platform`. */
 function createAppProject(platform: "ios" | "android", timeZone: string): TestProjectConfiguration {
   return {
@@ -23,8 +57,8 @@ function createAppProject(platform: "ios" | "android", timeZone: string): TestPr
     oxc: { jsx: { importSource: "nativewind" } },
     test: {
       name: platform,
-      include: ["apps/mobile/**/*.test.tsx"],
-      env: { TZ: timeZone },
+      include: ["apps/mobile/**/*.test.tsx", ENVIRONMENT_TEST],
+      ...createDeviceOptions(timeZone),
     },
   };
 }
@@ -32,16 +66,20 @@ function createAppProject(platform: "ios" | "android", timeZone: string): TestPr
 export default defineConfig({
   test: {
     testTimeout: 60_000,
+    onConsoleLog: (log) => !IGNORED_LOG_PATTERNS.some((pattern) => pattern.test(log)),
     projects: [
       {
         extends: true,
         test: {
           name: "packages",
           include: ["packages/**/*.test.ts", "apps/mobile/**/*.test.ts"],
+          exclude: ["**/node_modules/**", ENVIRONMENT_TEST],
         },
       },
-      createAppProject("ios", "America/Santiago"),
-      createAppProject("android", "Australia/Lord_Howe"),
+      createDomainProject("domain-santiago", SANTIAGO),
+      createDomainProject("domain-lord-howe", LORD_HOWE),
+      createAppProject("ios", SANTIAGO),
+      createAppProject("android", LORD_HOWE),
     ],
   },
 });
