@@ -57,7 +57,7 @@ export function createProcessModel(): AppModel["process"] {
   return { isRead: false, unsaved: {}, position: null };
 }
 
-export function createAppModel(deviceCity: Place, stored: Partial<ModelSettings>): AppModel {
+export function createAppModel(deviceCity: Place, stored: ModelSettings): AppModel {
   return {
     timeZone: deviceCity.tz,
     deviceCity,
@@ -66,7 +66,7 @@ export function createAppModel(deviceCity: Place, stored: Partial<ModelSettings>
     failsReads: false,
     failsWrites: false,
     isStopRequested: false,
-    stored: { ...DEFAULTS, ...stored },
+    stored,
     process: createProcessModel(),
     isForeground: false,
     alerts: null,

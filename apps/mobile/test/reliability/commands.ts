@@ -7,7 +7,7 @@ import { BERLIN, KATHMANDU, SEATTLE, SYDNEY } from "./appProcess";
 /** Contains a DST change of Berlin, of Seattle and of Sydney. */
 export const CLOCK_RANGE = { startMs: Date.UTC(2027, 2, 10), endMs: Date.UTC(2027, 3, 10) };
 
-export type SettingChange = Partial<ModelSettings>;
+export type SettingChange = Partial<Pick<ModelSettings, keyof typeof settingArbitraries>>;
 
 export type Command =
   | { type: "changeSettings"; changes: SettingChange[] }
@@ -15,11 +15,17 @@ export type Command =
   | { type: "moveDevice"; city: Place | null }
   | { type: "setTimeZone"; timeZone: string }
   | { type: "setClock"; epochMs: number }
+  | { type: "shiftClock"; hourCount: number }
   | { type: "setStorageFailures"; failsReads: boolean; failsWrites: boolean; leavesApp: boolean }
   | { type: "open" | "openBriefly" | "leave" | "terminate" | "relaunch" }
   | { type: "runBackgroundTask" | "pressStopAction" };
 
-export type Scenario = { stored: Partial<ModelSettings>; commands: Command[] };
+export type Scenario = {
+  stored: ModelSettings;
+  /** The duration of a storage write, during which other changes can arrive. */
+  writeMicrotaskCount: number;
+  commands: Command[];
+};
 
 const cityArbitrary = fc.constantFrom(BERLIN, SEATTLE, SYDNEY, KATHMANDU);
 const optionalCityArbitrary = fc.option(cityArbitrary, { freq: 3 });
@@ -50,55 +56,64 @@ const instantArbitrary = fc.oneof(
   fc.nat(15).map((dayIndex) => Date.parse("2027-03-12T22:59:30.500Z") + dayIndex * DAY_MS),
 );
 
-function createTypeArbitrary<const Type>(...types: Type[]): fc.Arbitrary<Type> {
-  return fc.constantFrom(...types);
-}
+const permissionArbitrary = fc.record({
+  type: fc.constantFrom("setLocationPermission", "setNotificationPermission"),
+  isAllowed: fc.boolean(),
+});
+
+const moveArbitrary = fc.record({ type: fc.constant("moveDevice"), city: optionalCityArbitrary });
+
+const storageArbitrary = fc.record({
+  type: fc.constant("setStorageFailures"),
+  failsReads: fc.boolean(),
+  failsWrites: fc.boolean(),
+  leavesApp: fc.boolean(),
+});
 
 const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   {
     weight: 3,
     arbitrary: fc.record({
-      type: createTypeArbitrary("changeSettings"),
+      type: fc.constant("changeSettings"),
       changes: fc.array(changeArbitrary, { minLength: 1, maxLength: 3 }),
     }),
   },
-  {
-    weight: 2,
-    arbitrary: fc.record({
-      type: createTypeArbitrary("setLocationPermission", "setNotificationPermission"),
-      isAllowed: fc.boolean(),
-    }),
-  },
-  fc.record({ type: createTypeArbitrary("moveDevice"), city: optionalCityArbitrary }),
-  fc.record({
-    type: createTypeArbitrary("setTimeZone"),
-    timeZone: cityArbitrary.map(({ tz }) => tz),
-  }),
-  fc.record({ type: createTypeArbitrary("setClock"), epochMs: instantArbitrary }),
-  {
-    weight: 3,
-    arbitrary: fc.record({
-      type: createTypeArbitrary("setStorageFailures"),
-      failsReads: fc.boolean(),
-      failsWrites: fc.boolean(),
-      leavesApp: fc.boolean(),
-    }),
-  },
+  permissionArbitrary,
+  moveArbitrary,
+  fc.record({ type: fc.constant("setTimeZone"), timeZone: cityArbitrary.map(({ tz }) => tz) }),
+  fc.record({ type: fc.constant("setClock"), epochMs: instantArbitrary }),
+  fc.record({ type: fc.constant("shiftClock"), hourCount: fc.constantFrom(-8, -3, 3, 8) }),
+  { weight: 2, arbitrary: storageArbitrary },
   {
     weight: 4,
     arbitrary: fc.record({
-      type: createTypeArbitrary("open", "openBriefly", "leave", "terminate", "relaunch"),
+      type: fc.constantFrom("open", "openBriefly", "leave", "terminate", "relaunch"),
     }),
   },
   {
     weight: 2,
-    arbitrary: fc.record({ type: createTypeArbitrary("runBackgroundTask", "pressStopAction") }),
+    arbitrary: fc.record({ type: fc.constantFrom("runBackgroundTask", "pressStopAction") }),
   },
 );
 
 export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.noBias(
   fc.record({
-    stored: fc.record(settingArbitraries),
-    commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 10, size: "max" }),
+    stored: fc
+      .record({
+        ...settingArbitraries,
+        lastKnownLocation: optionalCityArbitrary,
+        lastLocationLookupSucceeded: fc.boolean(),
+      })
+      .filter(
+        (settings) => settings.lastKnownLocation !== null || !settings.lastLocationLookupSucceeded,
+      ),
+    writeMicrotaskCount: fc.nat(60),
+    // The first three commands vary the state of the device before the first launch.
+    commands: fc
+      .tuple(
+        fc.tuple(permissionArbitrary, moveArbitrary, storageArbitrary),
+        fc.array(commandArbitrary, { minLength: 2, maxLength: 9, size: "max" }),
+      )
+      .map((commandLists) => commandLists.flat()),
   }),
 );

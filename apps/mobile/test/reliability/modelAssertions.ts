@@ -25,8 +25,8 @@ const eventTimesByKey = new Map<string, number[]>();
 function listEventTimes(city: Place, event: SolarEventKind): number[] {
   const key = `${city.id} ${event}`;
   const interval = {
-    startMs: CLOCK_RANGE.startMs - 2 * DAY_MS,
-    endMs: CLOCK_RANGE.endMs + 9 * DAY_MS,
+    startMs: CLOCK_RANGE.startMs - 5 * DAY_MS,
+    endMs: CLOCK_RANGE.endMs + 12 * DAY_MS,
   };
   const direction = event === "sunrise" ? "rising" : "setting";
   const eventTimes =
@@ -48,11 +48,7 @@ function getLanguage({ settings }: SyncInputs): Language {
 
 function assertStoredSettings(device: FakeDevice, { stored }: AppModel): void {
   const { sunrise, sunset, lastKnownLocation: city, ...plainFields } = stored;
-  expect({
-    lastKnownLocation: null,
-    lastLocationLookupSucceeded: false,
-    ...readStoredSettings(device),
-  }).toMatchObject({
+  expect(readStoredSettings(device)).toMatchObject({
     ...plainFields,
     onboardingCompleted: true,
     lastKnownLocation: city && { lat: city.lat, lon: city.lon },

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@noonmark/domain";
 import fc from "fast-check";
 
 import { saveSettings } from "./appModel";
@@ -30,6 +31,10 @@ async function runCommand(simulation: Simulation, command: Command): Promise<voi
       return settle(() => undefined);
     case "setClock":
       return settle(() => device.clock.setNowMs(command.epochMs));
+    case "shiftClock":
+      return settle(() =>
+        device.clock.setNowMs(device.clock.getNowMs() + command.hourCount * HOUR_MS),
+      );
     case "setStorageFailures": {
       const { failsReads, failsWrites, leavesApp } = command;
       Object.assign(model, { failsReads, failsWrites });
@@ -58,10 +63,10 @@ async function runCommand(simulation: Simulation, command: Command): Promise<voi
 
 /** Runs seeded scenarios on `host` and compares the device with the model after every command. */
 export function assertScenarios(host: AppHost, scenarioCount: number): Promise<void> {
-  const property = fc.asyncProperty(scenarioArbitrary, async ({ stored, commands }) => {
-    const simulation = createSimulation(host, stored);
+  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const simulation = createSimulation(host, scenario);
     try {
-      for (const command of commands) {
+      for (const command of scenario.commands) {
         await runCommand(simulation, command);
         assertDeviceMatchesModel(simulation.device, simulation.model);
       }

@@ -31,7 +31,7 @@ export type Simulation = {
 };
 
 function applyChange(settings: Settings, change: SettingChange): Partial<Settings> {
-  const { sunrise, sunset, lastKnownLocation: _, ...plainFields } = change;
+  const { sunrise, sunset, ...plainFields } = change;
   const offsetMinutes = "sunrise" in change ? sunrise : sunset;
   if (offsetMinutes === undefined) {
     return plainFields;
@@ -41,18 +41,29 @@ function applyChange(settings: Settings, change: SettingChange): Partial<Setting
   return { alerts: updateAlertRule(settings.alerts, event, () => rule) };
 }
 
-function createDevice(stored: Scenario["stored"]): FakeDevice {
-  const { sunrise = null, sunset = null, lastKnownLocation: _, ...plainFields } = stored;
-  const settings = { ...plainFields, alerts: createAlertRules(sunrise, sunset) };
+function createDevice({ stored, writeMicrotaskCount }: Scenario): FakeDevice {
+  const { sunrise, sunset, lastKnownLocation: city, ...plainFields } = stored;
+  const settings = {
+    ...plainFields,
+    lastKnownLocation: city && { lat: city.lat, lon: city.lon, at: "2027-03-15T09:00:00Z" },
+    alerts: createAlertRules(sunrise, sunset),
+  };
   const device = createFakeDevice({ now: "2027-03-16T09:05:00.500Z", settings });
   device.alertScheduler.permission = "granted";
   device.lifecycle.setForeground(false);
+  const { set } = device.storage;
+  device.storage.set = async (key, value) => {
+    for (let index = 0; index < writeMicrotaskCount; index++) {
+      await Promise.resolve();
+    }
+    return set(key, value);
+  };
   return device;
 }
 
-export function createSimulation(host: AppHost, stored: Scenario["stored"]): Simulation {
-  const device = createDevice(stored);
-  const model = appModel.createAppModel(BERLIN, stored);
+export function createSimulation(host: AppHost, scenario: Scenario): Simulation {
+  const device = createDevice(scenario);
+  const model = appModel.createAppModel(BERLIN, scenario.stored);
   // A new adapters object is a new process.
   let adapters: Adapters = { ...device };
   let stopApp: (() => void) | undefined;
