@@ -7,7 +7,7 @@ import { createSerialTask } from "../stores/serialTask";
 export const SETTINGS_STORAGE_KEY = "noonmark.settings";
 
 /** The function form derives a nested field from the current settings. */
-export type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partial<Settings>);
+type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partial<Settings>);
 
 export type SettingsStore = {
   settings: Observable<Settings>;

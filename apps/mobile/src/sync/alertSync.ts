@@ -7,7 +7,7 @@ import { createSerialTask } from "../stores/serialTask";
 import { createAlertContent } from "./alertContent";
 import { readSyncContext, type SyncContext, type SyncDependencies } from "./syncContext";
 
-export type AlertSyncStatus = {
+type AlertSyncStatus = {
   /** null until the first run has read it. */
   permission: PermissionStatus | null;
   areExactAlarmsAllowed: boolean;
