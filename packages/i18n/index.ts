@@ -1,4 +1,4 @@
-export type { i18n as I18n, TFunction } from "i18next";
+export type { TFunction } from "i18next";
 
 export { createI18n } from "./createI18n";
 export { createFormatter, type Formatter } from "./formatters/createFormatter";

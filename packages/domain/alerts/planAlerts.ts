@@ -3,7 +3,7 @@ import type { Coordinates } from "../places/place";
 import { listSolarEvents, type SolarEventKind } from "../solar/solarEvents";
 import type { AlertRule } from "./alertRule";
 
-export const ALERT_PLAN_DURATION_MS = 7 * DAY_MS;
+const ALERT_PLAN_DURATION_MS = 7 * DAY_MS;
 
 // iOS converts a fire time to whole seconds from now and rejects a result of zero.
 const MIN_LEAD_TIME_MS = 3 * SECOND_MS;

@@ -3,7 +3,7 @@ import type { SolarDay } from "./solarDay";
 import type { SolarEvent } from "./solarEvents";
 
 /** The marker position at the top of the arc. */
-export const FIXED_MARKER_POSITION = 0.5;
+const FIXED_MARKER_POSITION = 0.5;
 
 /** The path from the previous solar event to the next one, whatever their civil dates. */
 export type SkyArc = {

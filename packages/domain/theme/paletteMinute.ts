@@ -5,7 +5,7 @@ import type { Theme } from "./themes";
 
 export const MINUTES_PER_DAY = 1440;
 export const SUNRISE_STOP_MINUTE = 360;
-export const SUNSET_STOP_MINUTE = 1080;
+const SUNSET_STOP_MINUTE = 1080;
 
 const QUARTER_DAY_MINUTES = 360;
 const MAX_RAMP_MS = 6 * HOUR_MS;

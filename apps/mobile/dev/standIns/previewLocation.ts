@@ -62,6 +62,9 @@ export function createPreviewGeocoder({ geocoder }: PreviewParameters): Geocoder
       if (geocoder === "offline") {
         throw new Error("The preview was started with geocoder=offline");
       }
+      if (geocoder === "timeout") {
+        return new Promise(() => {});
+      }
       await new Promise((resolve) => setTimeout(resolve, GEOCODER_LATENCY_MS));
       return GEOCODER_ROWS.filter(({ name }) => name.toLowerCase().startsWith(query.toLowerCase()));
     },

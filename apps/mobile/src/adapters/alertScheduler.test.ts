@@ -31,12 +31,13 @@ test("an alert that fires in the foreground is displayed", async () => {
   });
 });
 
-test("configureChannel names a high-importance channel", async () => {
+test("configureChannel names a high-importance channel that vibrates", async () => {
   await createAlertScheduler().configureChannel("Alerts");
 
   expect(library.setNotificationChannelAsync).toHaveBeenCalledWith("solar-alerts", {
     name: "Alerts",
     importance: 6,
+    enableVibrate: true,
   });
 });
 

@@ -32,6 +32,7 @@ export function createAlertScheduler(): AlertScheduler {
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name,
         importance: Notifications.AndroidImportance.HIGH,
+        enableVibrate: true,
       });
     },
     getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),

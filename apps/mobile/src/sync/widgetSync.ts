@@ -59,7 +59,7 @@ export function createWidgetSync(dependencies: SyncDependencies): WidgetSync {
 
   const refresh = createSerialTask(async () => {
     // After a failed write the widgets keep the previous snapshot, and the next run writes again.
-    await writeSnapshot().catch(() => undefined);
+    await writeSnapshot().catch((error) => console.warn("widgetStore.write failed", error));
     await updateLiveCountdown().catch(() => liveCountdownStatus.set("failed"));
   });
 

@@ -10,13 +10,14 @@ import { LinkRow } from "../common/Rows";
 import { ScreenLayout } from "../common/ScreenLayout";
 import licenses from "./licenses.json";
 
-function LicenseRow({ name, license, text }: (typeof licenses)[number]): ReactElement {
+function LicenseRow({ packages, license, text }: (typeof licenses)[number]): ReactElement {
+  const [firstPackage = "", ...otherPackages] = packages;
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
       <LinkRow
-        title={name}
-        description={license}
+        title={firstPackage}
+        description={[license, otherPackages.join(", ")].filter(Boolean).join(" · ") || undefined}
         glyph={isExpanded ? ChevronUp : ChevronDown}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -36,7 +37,7 @@ export function LicensesScreen(): ReactElement {
     <ScreenLayout title={t("about.licenses")}>
       <Card>
         {licenses.map((entry) => (
-          <LicenseRow key={entry.name} {...entry} />
+          <LicenseRow key={entry.packages.join()} {...entry} />
         ))}
       </Card>
     </ScreenLayout>

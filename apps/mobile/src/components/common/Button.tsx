@@ -36,7 +36,7 @@ export function Button({
         size={isText ? "detail" : "body"}
         weight="medium"
         tone={tone}
-        className={isText ? "shrink" : "shrink text-center"}
+        className={isText ? "min-w-0 shrink" : "min-w-0 shrink text-center"}
       >
         {label}
       </AppText>

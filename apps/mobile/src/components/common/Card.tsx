@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
 import { AppText } from "./AppText";
 import { type Glyph, Icon } from "./Icon";
 
@@ -20,8 +21,9 @@ export function DividedList({ children }: { children: ReactNode }): ReactElement
 }
 
 export function Card({ children }: { children: ReactNode }): ReactElement {
+  const paddingClass = useHasTightMargins() ? "px-2.5" : "px-4";
   return (
-    <View className="rounded-card border border-divider bg-surface px-4">
+    <View className={`rounded-card border border-divider bg-surface ${paddingClass}`}>
       <DividedList>{children}</DividedList>
     </View>
   );

@@ -36,18 +36,18 @@ export function ConfirmDialog({
           onAccessibilityEscape={onClose}
           className="w-full max-w-dialog shrink rounded-sheet border border-divider bg-surface"
         >
-          <ScrollView contentContainerClassName="gap-2 p-5" alwaysBounceVertical={false}>
+          <ScrollView contentContainerClassName="gap-2 px-5 pt-5" alwaysBounceVertical={false}>
             <AppText role="heading" size="heading" weight="semibold">
               {label}
             </AppText>
             <AppText size="detail" tone="secondary">
               {body}
             </AppText>
-            <View className="flex-row flex-wrap gap-2 pt-3">
-              <Button variant="outlined" label={t("cancel")} onPress={onClose} className="grow" />
-              <Button label={confirmLabel} onPress={onConfirm} className="grow" />
-            </View>
           </ScrollView>
+          <View className="flex-row flex-wrap gap-2 p-5">
+            <Button variant="outlined" label={t("cancel")} onPress={onClose} className="grow" />
+            <Button label={confirmLabel} onPress={onConfirm} className="grow" />
+          </View>
         </View>
       </View>
     </ModalLayer>

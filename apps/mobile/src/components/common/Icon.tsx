@@ -2,7 +2,10 @@ import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 
 import { usePalette } from "../../contexts/PaletteContext";
+import { useDisplayPreferences } from "../../hooks/useDisplayPreferences";
 import type { Tone } from "./AppText";
+
+const MAX_ICON_SCALE = 1.25;
 
 export type Glyph = ComponentType<{ size: number; color: string; strokeWidth: number }>;
 
@@ -11,10 +14,11 @@ type IconProps = { glyph: Glyph; size?: number; tone?: Tone };
 /** A decorative Lucide icon; the control around it carries the label. */
 export function Icon({ glyph: Glyph, size = 20, tone = "primary" }: IconProps): ReactElement {
   const { colors } = usePalette();
+  const scale = Math.min(useDisplayPreferences().fontScale, MAX_ICON_SCALE);
   const color = tone === "inverse" ? colors.background : colors[tone];
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color} strokeWidth={1.8} />
+      <Glyph size={size * scale} color={color} strokeWidth={1.8} />
     </View>
   );
 }

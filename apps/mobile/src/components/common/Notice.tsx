@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { type Glyph, Icon, IconBadge } from "./Icon";
@@ -14,14 +15,17 @@ type BannerProps = MessageProps & { actionLabel: string; onAction: () => void };
 /** A problem and the action that solves it. Screen readers announce it when it appears. */
 export function Banner({ glyph, title, body, actionLabel, onAction }: BannerProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const paddingClass = useHasTightMargins() ? "px-2.5" : "px-4";
   useAnnouncement(title);
   return (
     <View
-      className={`gap-3 rounded-card border border-divider bg-accentBackground px-4 pb-1 pt-4 ${isLargeText ? "" : "flex-row"}`}
+      className={`gap-3 rounded-card border border-divider bg-accentBackground pb-1 pt-4 ${paddingClass} ${isLargeText ? "" : "flex-row"}`}
     >
       <Icon glyph={glyph} size={22} tone="accent" />
       <View className={isLargeText ? "" : "flex-1"}>
-        <AppText weight="medium">{title}</AppText>
+        <AppText size={isLargeText ? "detail" : "body"} weight="medium">
+          {title}
+        </AppText>
         <AppText size="detail" tone="secondary">
           {body}
         </AppText>
@@ -53,9 +57,10 @@ export function EmptyState({
 
 /** One line of secondary text with an icon. */
 export function StatusLine({ glyph, text }: { glyph: Glyph; text: string }): ReactElement {
+  const hasTightMargins = useHasTightMargins();
   return (
     <View className="flex-row items-center gap-2">
-      <Icon glyph={glyph} size={16} tone="secondary" />
+      {!hasTightMargins && <Icon glyph={glyph} size={16} tone="secondary" />}
       <AppText size="detail" tone="secondary" className="flex-1">
         {text}
       </AppText>

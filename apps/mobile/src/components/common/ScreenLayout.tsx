@@ -9,6 +9,7 @@ import { useNavigation } from "../../contexts/NavigationContext";
 import { usePalette } from "../../contexts/PaletteContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDisplayPreferences } from "../../hooks/useDisplayPreferences";
+import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -31,6 +32,7 @@ export function ScreenLayout({ title, toolbar, children }: ScreenLayoutProps): R
   const { fontScale } = useDisplayPreferences();
   const { screenReader } = useServices().adapters;
   const insets = useSafeAreaInsets();
+  const gutterClass = useHasTightMargins() ? "px-1.5" : "px-4";
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
@@ -56,12 +58,12 @@ export function ScreenLayout({ title, toolbar, children }: ScreenLayoutProps): R
             </AppText>
           </View>
         </View>
-        {toolbar && <View className="px-4 pb-2 pt-1">{toolbar}</View>}
+        {toolbar && <View className={`pb-2 pt-1 ${gutterClass}`}>{toolbar}</View>}
       </View>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View
-            className="w-full max-w-content gap-4 self-center px-4 pt-2"
+            className={`w-full max-w-content gap-4 self-center pt-2 ${gutterClass}`}
             style={{ paddingBottom: insets.bottom + 24 }}
           >
             <UnsavedChangesBanner />

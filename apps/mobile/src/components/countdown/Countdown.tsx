@@ -14,13 +14,9 @@ export function Countdown({ frame, fontSize, isVisible }: CountdownProps): React
   const { mode, caption, label, hint, toggleMode } = useCountdown(frame, isVisible);
   return (
     <View>
-      <Touchable
-        aria-label={label}
-        accessibilityHint={hint}
-        onPress={toggleMode}
-        testID={TEST_IDS.main.countdown}
-      >
+      <Touchable accessibilityHint={hint} onPress={toggleMode} testID={TEST_IDS.main.countdown}>
         <CountdownDigits
+          label={label}
           mode={mode}
           dayBounds={frame.day.bounds}
           previewMs={frame.isPreview ? frame.epochMs : null}

@@ -20,6 +20,8 @@ export function getCountdownSeconds(
 }
 
 type CountdownDigitsProps = {
+  /** What a screen reader says instead of the digits. It changes once a minute. */
+  label: string;
   mode: CountdownMode;
   dayBounds: Interval;
   previewMs: number | null;
@@ -28,6 +30,7 @@ type CountdownDigitsProps = {
 
 /** The only component that renders every second. */
 export function CountdownDigits({
+  label,
   mode,
   dayBounds,
   previewMs,
@@ -36,6 +39,8 @@ export function CountdownDigits({
   const secondMs = useObservable(useServices().clockStore.secondMs);
   return (
     <AppText
+      role="timer"
+      aria-label={label}
       size={fontSize}
       weight="light"
       tone={previewMs === null ? "primary" : "accent"}

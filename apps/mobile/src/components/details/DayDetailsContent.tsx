@@ -57,7 +57,7 @@ function LocatedDetails({ location, timeZone, onOpenFact }: LocatedDetailsProps)
       <DaylightSummary day={day} details={details} />
       <DayEventList day={day} events={details.events} nextEventKind={nextEventKind} />
       <MoonCard day={day} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <LocationSource location={location} />
         <FunFactButton onPress={onOpenFact} />
       </View>

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { DividedList } from "../common/Card";
@@ -34,13 +35,15 @@ function DayEventRow({ event, timeZone, isNext }: DayEventRowProps): ReactElemen
       ? formatter.formatTime(occurrence.startMs, timeZone)
       : formatter.formatTimeRange(occurrence, timeZone);
   const times = event.occurrences.map(formatOccurrence).join(" · ");
+  const hasSpaceForBadge = !useIsNarrowScreen();
   const emphasisTone = isNext ? "accent" : "primary";
 
   return (
     <View
       accessible
+      accessibilityHint={isNext && !hasSpaceForBadge ? t("nextEvent") : undefined}
       testID={TEST_IDS.details.event(event.kind)}
-      className="min-h-10 flex-row items-center gap-2.5 py-1.5"
+      className="min-h-9 flex-row items-center gap-2.5 py-1.5"
     >
       <Icon glyph={GLYPHS[event.kind]} size={18} tone="accent" />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
@@ -52,7 +55,7 @@ function DayEventRow({ event, timeZone, isNext }: DayEventRowProps): ReactElemen
         >
           {t(`events.${event.kind}`)}
         </AppText>
-        {isNext && (
+        {isNext && hasSpaceForBadge && (
           <View className="rounded-full bg-accentBackground px-2">
             <AppText size="caption" weight="medium" tone="accent">
               {t("nextEvent")}

@@ -48,7 +48,7 @@ export function MoonCard({ day }: { day: SelectedDay }): ReactElement {
   return (
     <View
       accessible
-      className={`gap-3 rounded-card bg-background p-3 ${isLargeText ? "" : "flex-row items-center"}`}
+      className={`gap-3 rounded-card bg-background px-3 py-2 ${isLargeText ? "" : "flex-row items-center"}`}
     >
       <Svg
         width={BADGE_SIZE}

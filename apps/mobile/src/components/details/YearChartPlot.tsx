@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Path, Rect } from "react-native-svg";
 
 import { LIGHT_BAND_COLORS } from "../../theme/palettes";
 
-export const PLOT_HEIGHT = 132;
+export const PLOT_HEIGHT = 116;
 export const GRID_HOURS = [6, 12, 18];
 export const TODAY_COLOR = "#f59e0b";
 export const SOLSTICE_COLOR = "#5f7fd6";

@@ -70,7 +70,7 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
   const tap = Gesture.Tap().runOnJS(true).maxDistance(6).onStart(selectDateAt);
 
   return (
-    <View className="-mt-2 gap-2 border-t border-divider pt-3">
+    <View className="-mt-2 gap-1.5 border-t border-divider pt-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText role="heading" size="detail" weight="medium" className="max-w-full">
           {t("chart.title", { year })}

@@ -21,6 +21,7 @@ import type { SkyFrame } from "../sky/skyFrame";
 
 // Text must stay in the top third of the sky to keep its contrast, which limits its size.
 const MAX_TEXT_SCALE = 1.15;
+const NARROW_TEXT_SCALE = 0.92;
 const CHIP_CLASSES = "h-9 shrink flex-row items-center gap-1.5 rounded-full px-3";
 
 type MainHeaderProps = {
@@ -41,7 +42,10 @@ function HeaderTitle({
   const destination = useDestination();
   const { fontScale } = useDisplayPreferences();
   const isNarrow = useIsNarrowScreen();
-  const textScale = isNarrow ? 0.92 : Math.min(fontScale, MAX_TEXT_SCALE);
+  const baseScale = isNarrow ? NARROW_TEXT_SCALE : 1;
+  const dateScale = Math.min(baseScale * fontScale, MAX_TEXT_SCALE);
+  // The date can wrap; a chip cannot, and has no space to grow on a narrow screen.
+  const chipScale = isNarrow ? baseScale : dateScale;
 
   if (isPreview) {
     return (
@@ -54,7 +58,7 @@ function HeaderTitle({
         <View className={`${CHIP_CLASSES} bg-primary`}>
           {!isNarrow && <Icon glyph={Eye} size={15} tone="inverse" />}
           <AppText
-            size={14 * textScale}
+            size={14 * chipScale}
             weight="medium"
             tone="inverse"
             numberOfLines={1}
@@ -82,7 +86,7 @@ function HeaderTitle({
           {!isNarrow && <Icon glyph={Globe} size={15} />}
           {/* The middle is cut from a long name, so that the offset stays visible. */}
           <AppText
-            size={15 * textScale}
+            size={15 * chipScale}
             weight="medium"
             numberOfLines={1}
             ellipsizeMode="middle"
@@ -97,7 +101,7 @@ function HeaderTitle({
   }
 
   return (
-    <AppText role="heading" size={17 * textScale} weight="medium" className="shrink">
+    <AppText role="heading" size={17 * dateScale} weight="medium" className="shrink">
       {formatter.formatDate(epochMs, day.timeZone, "weekdayAndDate")}
     </AppText>
   );

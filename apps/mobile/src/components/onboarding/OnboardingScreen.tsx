@@ -48,27 +48,26 @@ export function OnboardingScreen(): ReactElement {
         markerRadius={layout.markerRadius * 1.2}
         isEased
       />
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ marginTop: layout.arc.horizonY }}
-        contentContainerClassName="grow items-center justify-end px-4 pt-4"
+      <View
+        className="flex-1 items-center justify-end px-4 pt-4"
+        style={{ marginTop: layout.arc.horizonY, marginBottom: Math.max(insets.bottom, 16) }}
       >
-        <View
-          className="w-full max-w-dialog gap-4 rounded-sheet border border-divider bg-surface p-6"
-          style={{ marginBottom: Math.max(insets.bottom, 16) }}
-        >
-          <View className="gap-1">
+        <View className="w-full max-w-dialog shrink gap-4 rounded-sheet border border-divider bg-surface p-6">
+          {/* Only the text scrolls, so that the button stays visible with large text. */}
+          <ScrollView alwaysBounceVertical={false}>
             <AppText role="heading" size={32} weight="medium">
               {t("common:appName")}
             </AppText>
-            <AppText weight="light">{t("onboarding.tagline")}</AppText>
-          </View>
-          <View className="flex-row gap-3">
-            <Icon glyph={MapPin} tone="secondary" />
-            <AppText size="detail" tone="secondary" className="flex-1">
-              {t("onboarding.location")}
+            <AppText weight="light" className="pb-4 pt-1">
+              {t("onboarding.tagline")}
             </AppText>
-          </View>
+            <View className="flex-row gap-3">
+              {!isLargeText && <Icon glyph={MapPin} tone="secondary" />}
+              <AppText size="detail" tone="secondary" className="flex-1">
+                {t("onboarding.location")}
+              </AppText>
+            </View>
+          </ScrollView>
           <Button
             label={t("onboarding.continue")}
             disabled={isPrompting}
@@ -76,7 +75,7 @@ export function OnboardingScreen(): ReactElement {
             testID={TEST_IDS.onboarding.continue}
           />
         </View>
-      </ScrollView>
+      </View>
     </PaletteProvider>
   );
 }

@@ -27,14 +27,14 @@ export function LiveCountdownRow(): ReactElement {
         testID={TEST_IDS.settings.liveCountdown}
       />
       {problemText && (
-        <View className="mb-3 rounded-control bg-accentBackground p-3">
+        <View className="pb-3">
           <StatusLine glyph={TriangleAlert} text={problemText} />
           {isFixableInSettings && (
             <Button
               variant="text"
               label={t("common:openSystemSettings")}
               onPress={openSystemSettings}
-              className="-mb-3 self-start pl-6"
+              className="-mb-3 self-start"
             />
           )}
         </View>

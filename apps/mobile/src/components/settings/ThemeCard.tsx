@@ -40,7 +40,8 @@ export function ThemeCard(): ReactElement {
       <View
         role="radiogroup"
         aria-label={t("theme")}
-        className="-mx-2 flex-row flex-wrap gap-y-2 py-3"
+        className="-mx-2 flex-row flex-wrap gap-y-2 self-center py-3"
+        style={{ width: gridWidth }}
       >
         {THEME_IDS.map((themeId) => {
           const isSelected = themeId === selectedId;
