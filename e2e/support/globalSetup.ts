@@ -1,0 +1,1 @@
+export { exportPreview as setup } from "../../scripts/expoExport";
