@@ -19,7 +19,11 @@ function createDeviceOptions(timeZone: string, otherSetupFiles: string[] = []) {
     // A worker thread cannot change its time zone, so each worker must be a process.
     pool: "forks",
     env: { TZ: timeZone },
-    setupFiles: ["apps/mobile/test/support/hermesIntl.ts", ...otherSetupFiles],
+    // Test files share a process, because loading React Native takes seconds.
+    isolate: false,
+    setupFiles: ["hermesIntl.ts", "resetModules.ts", ...otherSetupFiles].map(
+      (name) => `apps/mobile/test/support/${name}`,
+    ),
   };
 }
 
@@ -29,8 +33,7 @@ function createDomainProject(name: string, timeZone: string): TestProjectConfigu
     test: {
       name,
       include: ["packages/domain/**/*.test.ts", ENVIRONMENT_TEST],
-      isolate: false,
-      ...createDeviceOptions(timeZone, ["apps/mobile/test/support/resetModules.ts"]),
+      ...createDeviceOptions(timeZone),
     },
   };
 }
@@ -58,7 +61,9 @@ function createAppProject(platform: "ios" | "android", timeZone: string): TestPr
     test: {
       name: platform,
       include: ["apps/mobile/**/*.test.tsx", ENVIRONMENT_TEST],
-      ...createDeviceOptions(timeZone),
+      // Inlined, suncalc is loaded again for each file and copies a spy on Math.asin.
+      server: { deps: { inline: ["suncalc"] } },
+      ...createDeviceOptions(timeZone, ["unmountApp.ts"]),
     },
   };
 }

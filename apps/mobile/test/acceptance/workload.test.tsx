@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "@noonmark/domain";
 import { screen } from "@testing-library/react-native";
-import { expect, test, vi } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 
 import { TEST_IDS } from "../../src/testing/testIds";
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from "../fakes/fakeDevice";
@@ -19,6 +19,10 @@ import { readCountdown, readText, type TestElement } from "../support/queries";
 const asinSpy = vi.hoisted(() => vi.spyOn(Math, "asin"));
 // TypeScript declares the `format` getter as a method, which vi.spyOn does not accept with "get".
 const formatSpy = vi.spyOn(Intl.DateTimeFormat.prototype as { format: unknown }, "format", "get");
+
+afterAll(() => {
+  vi.restoreAllMocks();
+});
 
 type Workload = { solarCallCount: number; intlCallCount: number; writeCount: number };
 
