@@ -1,2 +1,1 @@
-export type { WidgetLabels } from "./widgetLabels";
 export { buildWidgetSnapshot, type WidgetSnapshot } from "./widgetSnapshot";

@@ -12,6 +12,8 @@ export type ModalProps = {
   label: string;
   /** The control that opened the modal. The screen reader's focus returns to it. */
   openerRef: RefObject<View | null>;
+  /** Receives the focus instead when the modal's action removes the opener. */
+  fallbackRef?: RefObject<View | null>;
   onClose: () => void;
 };
 
@@ -21,6 +23,7 @@ type ModalLayerProps = ModalProps & { animationType: "none" | "fade"; children: 
 export function ModalLayer({
   label,
   openerRef,
+  fallbackRef,
   onClose,
   animationType,
   children,
@@ -29,14 +32,15 @@ export function ModalLayer({
 
   useEffect(() => {
     function focusOpener(): void {
-      if (openerRef.current) {
-        screenReader.focus(openerRef.current);
+      const view = openerRef.current ?? fallbackRef?.current;
+      if (view) {
+        screenReader.focus(view);
       }
     }
     return () => {
       clock.startTimer(focusOpener, FOCUS_RETURN_DELAY_MS);
     };
-  }, [clock, screenReader, openerRef]);
+  }, [clock, screenReader, openerRef, fallbackRef]);
 
   return (
     <Modal

@@ -50,6 +50,7 @@ export function MainModals({
         body={t("destination.confirmBody", { city: destination?.name })}
         confirmLabel={t("destination.confirm")}
         openerRef={chipRef}
+        fallbackRef={arcRef}
         onConfirm={clearDestination}
         onClose={onClose}
       />
