@@ -7,9 +7,9 @@ const LORD_HOWE = "Australia/Lord_Howe";
 const ENVIRONMENT_TEST = "apps/mobile/test/support/environment.test.ts";
 
 // vitest-native has no option for these two messages. The packages that it reports as duplicated
-// are replaced by its presets, and its import of react-native reads every deprecated export.
+// are replaced by its presets or belong to Babel, and its import of react-native reads every deprecated export.
 const IGNORED_LOG_PATTERNS = [
-  /^\[vitest-native\] 'react-native-(reanimated|worklets)' resolves to two different files/,
+  /^\[vitest-native\] '(react-native-(reanimated|worklets)|@jridgewell\/.+)' resolves to two different files/,
   /^ProgressBarAndroid has been extracted from react-native core/,
 ];
 
@@ -61,9 +61,11 @@ function createAppProject(platform: "ios" | "android", timeZone: string): TestPr
     test: {
       name: platform,
       include: ["apps/mobile/**/*.test.tsx", ENVIRONMENT_TEST],
-      // Inlined, suncalc is loaded again for each file and copies a spy on Math.asin.
-      server: { deps: { inline: ["suncalc"] } },
+      // Inlined, suncalc is loaded again for each file and copies a spy on Math.asin. The Expo
+      // packages ship TypeScript, which Node cannot load.
+      server: { deps: { inline: ["suncalc", "expo-linear-gradient", "expo-modules-core"] } },
       ...createDeviceOptions(timeZone, ["unmountApp.ts"]),
+      env: { TZ: timeZone, EXPO_OS: platform },
     },
   };
 }

@@ -105,6 +105,8 @@ const config: ExpoConfig = {
     ],
     ["expo-localization", { supportedLocales: LANGUAGES }],
     "expo-background-task",
+    // Otherwise Android draws a light band behind its navigation buttons, over the dark ground.
+    ["expo-navigation-bar", { enforceContrast: false }],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 288, backgroundColor: SPLASH_BACKGROUND },

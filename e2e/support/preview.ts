@@ -33,7 +33,7 @@ export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH ?? execSync("which chromium").toString().trim();
   return chromium.launch({
     executablePath,
-    args: ["--font-render-hinting=none", ...extraArguments],
+    args: ["--disable-gpu", "--font-render-hinting=none", ...extraArguments],
   });
 }
 
@@ -55,18 +55,20 @@ export function waitForLaunch(page: Page): Promise<unknown> {
 export async function openPreview(browser: Browser, options: PreviewOptions = {}): Promise<Page> {
   const { screen = "regular", settings = {}, colorScheme, reducedMotion, pixelRatio } = options;
   const { width, height, insets } = SCREENS[screen];
-  const record = { schemaVersion: 2, onboardingCompleted: true, ...settings };
-  const localStorage = settings
-    ? [{ name: SETTINGS_STORAGE_KEY, value: JSON.stringify(record) }]
-    : [];
   const page = await browser.newPage({
     viewport: { width, height },
     deviceScaleFactor: pixelRatio,
     hasTouch: true,
     colorScheme,
     reducedMotion,
-    storageState: { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] },
   });
+  if (settings) {
+    const record = JSON.stringify({ schemaVersion: 2, onboardingCompleted: true, ...settings });
+    await page.addInitScript(
+      ({ key, value }) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+      { key: SETTINGS_STORAGE_KEY, value: record },
+    );
+  }
   await page.route("**/*", serveExportedFile);
 
   const parameters = {

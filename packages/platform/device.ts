@@ -56,6 +56,8 @@ export type AppShell = {
   version: string;
   loadFonts: () => Promise<void>;
   hideSplashScreen: () => void;
+  /** Colors the buttons of Android's navigation bar. Has no effect on iOS. */
+  setNavigationButtonColor: (color: "light" | "dark") => void;
   openSystemSettings: () => void;
   openUrl: (url: string) => void;
 };

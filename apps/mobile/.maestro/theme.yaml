@@ -16,11 +16,11 @@ name: "Acceptance 11 - the theme persists"
       - assertVisible:
           id: settings.theme.minimalDark
           checked: true
-# On iOS, React Native reports the state of a radio button in its accessibility value.
+# On iOS a choice is a selected button.
 - runFlow:
     when:
       platform: iOS
     commands:
       - assertVisible:
           id: settings.theme.minimalDark
-          text: '.*\bchecked'
+          selected: true

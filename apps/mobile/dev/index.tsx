@@ -11,7 +11,7 @@ import {
 
 import { App } from "../src/components/root/App";
 import { readPreviewParameters } from "./previewParameters";
-import { mirrorAriaHiddenToInert } from "./standIns/browserAccessibility";
+import { completeAriaAttributes } from "./standIns/browserAccessibility";
 import { createPreviewAdapters } from "./standIns/previewAdapters";
 
 const parameters = readPreviewParameters(window.location.search);
@@ -31,5 +31,5 @@ function Preview(): ReactElement {
   );
 }
 
-mirrorAriaHiddenToInert();
+completeAriaAttributes();
 registerRootComponent(Preview);

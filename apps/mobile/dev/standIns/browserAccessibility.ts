@@ -13,7 +13,8 @@ export function createPreviewScreenReader(): ScreenReader {
       liveRegion.textContent = message;
     },
     focus(view) {
-      if (view instanceof HTMLElement) {
+      // A browser has one focus, and a screen reader's must not interrupt typing.
+      if (view instanceof HTMLElement && !(document.activeElement instanceof HTMLInputElement)) {
         if (!view.hasAttribute("tabindex")) {
           view.tabIndex = -1;
         }
@@ -23,9 +24,15 @@ export function createPreviewScreenReader(): ScreenReader {
   };
 }
 
-/** On a phone, aria-hidden also removes controls from focus navigation. A browser needs inert. */
-export function mirrorAriaHiddenToInert(): void {
+/**
+ * Adds what a browser needs and a phone implies: there, aria-hidden also removes controls from focus
+ * navigation, and a heading has no level.
+ */
+export function completeAriaAttributes(): void {
   new MutationObserver(() => {
+    for (const heading of document.querySelectorAll('[role="heading"]:not([aria-level])')) {
+      heading.ariaLevel = "1";
+    }
     for (const element of document.querySelectorAll<HTMLElement>("[aria-hidden], [inert]")) {
       element.inert =
         element.ariaHidden === "true" && element.querySelector(FOCUSABLE_SELECTOR) !== null;

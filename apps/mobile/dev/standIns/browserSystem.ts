@@ -75,6 +75,7 @@ export function createPreviewShell(): AppShell {
     version,
     loadFonts,
     hideSplashScreen: () => performance.mark("splashScreenHidden"),
+    setNavigationButtonColor: () => undefined,
     openSystemSettings: () => console.info("A phone opens the system settings here."),
     openUrl: (url) => void window.open(url, "_blank", "noopener"),
   };

@@ -1,7 +1,8 @@
 import type { AppShell } from "@noonmark/platform";
 import Constants from "expo-constants";
+import { NavigationBar } from "expo-navigation-bar";
 import * as SplashScreen from "expo-splash-screen";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { loadFonts } from "./fonts";
 
@@ -13,6 +14,11 @@ export function createAppShell(): AppShell {
     version: Constants.expoConfig?.version ?? "",
     loadFonts,
     hideSplashScreen: () => SplashScreen.hide(),
+    setNavigationButtonColor(color) {
+      if (Platform.OS === "android") {
+        NavigationBar.setStyle(color);
+      }
+    },
     openSystemSettings: () => void Linking.openSettings(),
     openUrl: (url) => void Linking.openURL(url),
   };

@@ -210,9 +210,9 @@ test("after an error, Try again returns to Main", async () => {
   const consoleError = vi.spyOn(console, "error").mockImplementation(() => undefined);
   onTestFinished(() => consoleError.mockRestore());
   const device = await launchOnDevice();
-  device.screenReader.focus = () => {
+  vi.spyOn(device.shell, "setNavigationButtonColor").mockImplementationOnce(() => {
     throw new Error("Simulated failure in an effect");
-  };
+  });
   await press(TEST_IDS.main.settings);
   expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
 

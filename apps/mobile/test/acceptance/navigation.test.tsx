@@ -110,8 +110,21 @@ describe("screen reader focus", () => {
     const device = await launchOnDevice();
 
     await press(TEST_IDS.main.settings);
+    await advanceTime(device, SECOND_MS);
 
     expect(device.screenReader.focusedViews).toMatchObject([{ props: { role: "heading" } }]);
+  });
+
+  test("returns to Main when the screen above it closes", async () => {
+    const device = await launchOnDevice();
+    await press(TEST_IDS.main.settings);
+
+    await press(TEST_IDS.navigation.back);
+    await advanceTime(device, SECOND_MS);
+
+    expect(device.screenReader.focusedViews).toMatchObject([
+      { props: { testID: TEST_IDS.main.arc } },
+    ]);
   });
 
   test("returns to the arc after a sheet", async () => {
@@ -147,4 +160,14 @@ describe("screen reader focus", () => {
       { props: { testID: TEST_IDS.main.destinationChip } },
     ]);
   });
+});
+
+test("the navigation buttons follow the palette of the top screen", async () => {
+  const device = await launchOnDevice();
+  await press(TEST_IDS.main.settings);
+  expect(device.shell.navigationButtonColor).toBe("dark");
+
+  await press(TEST_IDS.navigation.back);
+
+  expect(device.shell.navigationButtonColor).toBe("light");
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { describe, expect, test } from "vitest";
 
 import { TEST_IDS } from "../../src/testing/testIds";
@@ -20,6 +21,9 @@ import {
 } from "../support/appDriver";
 import { createAlertRules, PARIS } from "../support/fixtures";
 import { readCountdown, readSkyColors } from "../support/queries";
+
+const CHOICE_ROLE = Platform.OS === "ios" ? "button" : "radio";
+const CHOSEN_STATE = Platform.OS === "ios" ? { selected: true } : { checked: true };
 
 async function launchIntoSettings(options?: FakeDeviceOptions): Promise<FakeDevice> {
   const device = await launchOnDevice(options);
@@ -46,8 +50,8 @@ describe("theme", () => {
 
     const swatches = within(screen.getByLabelText("Theme"));
 
-    expect(swatches.getAllByRole("radio")).toHaveLength(8);
-    expect(swatches.getByRole("radio", { checked: true })).toHaveTextContent("Nebula");
+    expect(swatches.getAllByRole(CHOICE_ROLE)).toHaveLength(8);
+    expect(swatches.getByRole(CHOICE_ROLE, CHOSEN_STATE)).toHaveTextContent("Nebula");
   });
 });
 
@@ -129,7 +133,7 @@ describe("location", () => {
 test("the countdown mode applies to Main", async () => {
   await launchIntoSettings();
 
-  await perform(() => fireEvent.press(screen.getByRole("radio", { name: "Elapsed" })));
+  await perform(() => fireEvent.press(screen.getByRole(CHOICE_ROLE, { name: "Elapsed" })));
   await press(TEST_IDS.navigation.back);
 
   expect(readCountdown()).toBe("10:05:00");

@@ -90,6 +90,7 @@ export function createFakeScreenReader(): FakeScreenReader {
 
 export type FakeShell = AppShell & {
   isSplashScreenVisible: boolean;
+  navigationButtonColor: "light" | "dark" | null;
   openSystemSettingsCount: number;
   openedUrls: string[];
 };
@@ -98,11 +99,15 @@ export function createFakeShell(): FakeShell {
   const fake: FakeShell = {
     version: "1.2.3",
     isSplashScreenVisible: true,
+    navigationButtonColor: null,
     openSystemSettingsCount: 0,
     openedUrls: [],
     loadFonts: async () => {},
     hideSplashScreen() {
       fake.isSplashScreenVisible = false;
+    },
+    setNavigationButtonColor(color) {
+      fake.navigationButtonColor = color;
     },
     openSystemSettings() {
       fake.openSystemSettingsCount++;

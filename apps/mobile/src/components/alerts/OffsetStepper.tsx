@@ -34,8 +34,13 @@ function StepButton({
 
   function stepOffset(): void {
     haptics.playSelection();
-    screenReader.announce(formatOffset({ ...rule, offsetMinutes }));
     onChange(offsetMinutes);
+  }
+
+  // Announcements queue up, so the steps of a hold are not spoken.
+  function handlePress(): void {
+    stepOffset();
+    screenReader.announce(formatOffset({ ...rule, offsetMinutes }));
   }
 
   return (
@@ -45,6 +50,7 @@ function StepButton({
       label={t(`offset.${kind}.${rule.event}`)}
       disabled={!canStep}
       testID={TEST_IDS.alerts[kind](rule.event)}
+      onPress={handlePress}
       {...useRepeatingStep(stepOffset, canStep)}
     />
   );

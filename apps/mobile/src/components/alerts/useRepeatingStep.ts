@@ -7,12 +7,11 @@ const REPEAT_INTERVAL_MS = 110;
 
 type RepeatingStepProps = {
   delayLongPress: number;
-  onPress: () => void;
   onLongPress: () => void;
   onPressOut: () => void;
 };
 
-/** Returns the props of a button that steps once on a tap and repeats while it is held. */
+/** Returns the props of a button that repeats `onStep` while it is held. */
 export function useRepeatingStep(onStep: () => void, canStep: boolean): RepeatingStepProps {
   const { clock } = useServices().adapters;
   const [isHeld, setIsHeld] = useState(false);
@@ -38,7 +37,6 @@ export function useRepeatingStep(onStep: () => void, canStep: boolean): Repeatin
 
   return {
     delayLongPress: HOLD_DELAY_MS,
-    onPress: onStep,
     onLongPress: () => setIsHeld(true),
     onPressOut: () => setIsHeld(false),
   };

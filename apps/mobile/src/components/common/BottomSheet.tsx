@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { TEST_IDS } from "../../testing/testIds";
 import { BACKDROP_COLOR } from "../../theme/palettes";
 import { ModalLayer, type ModalProps } from "./ModalLayer";
+import { NavigationButtonColor } from "./SystemBars";
 import { Touchable } from "./Touchable";
 import { useBottomSheet } from "./useBottomSheet";
 
@@ -39,6 +40,7 @@ export function BottomSheet({
 
   return (
     <ModalLayer {...modalProps} animationType="none" onClose={() => sheet.dismiss()}>
+      <NavigationButtonColor />
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP_COLOR }, sheet.backdropStyle]}
       >

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
+import { useHasTightMargins } from "../../hooks/useScreenSpace";
 import { AppText } from "./AppText";
 import { type Glyph, Icon } from "./Icon";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsLargeText } from "../../hooks/useDisplayPreferences";
-import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
+import { useHasTightMargins } from "../../hooks/useScreenSpace";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { type Glyph, Icon, IconBadge } from "./Icon";

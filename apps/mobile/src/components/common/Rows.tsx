@@ -74,7 +74,7 @@ type SwitchRowProps = RowTextProps & {
   testID: string;
 };
 
-/** The whole row is the control, because a platform switch is lower than 44 points. */
+/** The whole row is the control, because a platform switch is shorter than 44 points. */
 export function SwitchRow({
   title,
   description,

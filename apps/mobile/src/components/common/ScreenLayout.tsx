@@ -1,18 +1,17 @@
-import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useNavigation } from "../../contexts/NavigationContext";
-import { usePalette } from "../../contexts/PaletteContext";
-import { useServices } from "../../contexts/ServicesContext";
 import { useDisplayPreferences } from "../../hooks/useDisplayPreferences";
-import { useHasTightMargins } from "../../hooks/useIsNarrowScreen";
+import { useScreenFocus } from "../../hooks/useScreenFocus";
+import { useHasTightMargins } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { SystemBars } from "./SystemBars";
 import { UnsavedChangesBanner } from "./UnsavedChangesBanner";
 
 const TITLE_SIZE = 22;
@@ -28,22 +27,15 @@ type ScreenLayoutProps = {
 export function ScreenLayout({ title, toolbar, children }: ScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { pop } = useNavigation();
-  const { isDark } = usePalette();
   const { fontScale } = useDisplayPreferences();
-  const { screenReader } = useServices().adapters;
   const insets = useSafeAreaInsets();
   const gutterClass = useHasTightMargins() ? "px-1.5" : "px-4";
   const titleRef = useRef<View>(null);
-
-  useEffect(() => {
-    if (titleRef.current) {
-      screenReader.focus(titleRef.current);
-    }
-  }, [screenReader]);
+  useScreenFocus(titleRef);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <StatusBar style={isDark ? "light" : "dark"} />
+      <SystemBars />
       <View className="w-full max-w-content self-center">
         <View className="flex-row items-center py-1 pl-1.5 pr-4">
           <IconButton

@@ -21,7 +21,7 @@ type BottomSheetState = {
   handleLayout: (event: LayoutChangeEvent) => void;
   createDismissGesture: () => PanGesture;
   /** Slides the sheet out, then calls `onClosed`. */
-  dismiss: () => void;
+  dismiss: (velocity?: number) => void;
 };
 
 export function useBottomSheet(onClosed: () => void): BottomSheetState {
@@ -34,10 +34,10 @@ export function useBottomSheet(onClosed: () => void): BottomSheetState {
     hiddenFraction.set(withSpring(0, springConfig));
   }, [hiddenFraction, springConfig]);
 
-  function dismiss(): void {
+  function dismiss(velocity = 0): void {
     "worklet";
     hiddenFraction.set(
-      withSpring(1, springConfig, (isFinished) => {
+      withSpring(1, { ...springConfig, velocity }, (isFinished) => {
         if (isFinished) {
           scheduleOnRN(onClosed);
         }
@@ -55,7 +55,7 @@ export function useBottomSheet(onClosed: () => void): BottomSheetState {
       })
       .onEnd(({ translationY, velocityY }, isSuccessful) => {
         if (isSuccessful && projectDrag(translationY, velocityY) > DISMISS_DISTANCE) {
-          dismiss();
+          dismiss(velocityY / sheetHeight.get());
         } else {
           hiddenFraction.set(withSpring(0, springConfig));
         }

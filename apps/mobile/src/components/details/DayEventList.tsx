@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { useHasTightMargins, useIsNarrowScreen } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { DividedList } from "../common/Card";
@@ -36,6 +36,7 @@ function DayEventRow({ event, timeZone, isNext }: DayEventRowProps): ReactElemen
       : formatter.formatTimeRange(occurrence, timeZone);
   const times = event.occurrences.map(formatOccurrence).join(" · ");
   const hasSpaceForBadge = !useIsNarrowScreen();
+  const hasSpaceForIcon = !useHasTightMargins();
   const emphasisTone = isNext ? "accent" : "primary";
 
   return (
@@ -45,7 +46,7 @@ function DayEventRow({ event, timeZone, isNext }: DayEventRowProps): ReactElemen
       testID={TEST_IDS.details.event(event.kind)}
       className="min-h-9 flex-row items-center gap-2.5 py-1.5"
     >
-      <Icon glyph={GLYPHS[event.kind]} size={18} tone="accent" />
+      {hasSpaceForIcon && <Icon glyph={GLYPHS[event.kind]} size={18} tone="accent" />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <AppText
           size="detail"

@@ -8,8 +8,8 @@ import { useLocale } from "../../contexts/LocaleContext";
 import { usePalette } from "../../contexts/PaletteContext";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
-import { getAdjustableProps } from "../common/adjustableProps";
 import { useSheetContentWidth } from "../common/BottomSheet";
+import { useAdjustableProps } from "../common/useAdjustableProps";
 import type { SelectedDay } from "./useDayDetails";
 import { useSelectedDateText } from "./useSelectedDateText";
 import { useYearChart } from "./useYearChart";
@@ -69,6 +69,13 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
     .onUpdate(selectDateAt);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(6).onStart(selectDateAt);
 
+  const adjustableProps = useAdjustableProps({
+    label,
+    hint: t("chart.hint"),
+    valueText: selectionText,
+    onAdjust: (direction) => onStep(direction * ACCESSIBILITY_STEP_DAYS),
+  });
+
   return (
     <View className="-mt-2 gap-1.5 border-t border-divider pt-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -87,12 +94,7 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
               onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
               className="justify-center overflow-hidden rounded-control bg-background"
               style={{ height: PLOT_HEIGHT }}
-              {...getAdjustableProps({
-                label,
-                hint: t("chart.hint"),
-                value: { now: dayIndex, max: dayCount - 1, text: selectionText },
-                onAdjust: (direction) => onStep(direction * ACCESSIBILITY_STEP_DAYS),
-              })}
+              {...adjustableProps}
             >
               {chart ? (
                 <YearChartPlot

@@ -10,7 +10,7 @@ import { View } from "react-native";
 import { useLocale } from "../../contexts/LocaleContext";
 import { useNavigation } from "../../contexts/NavigationContext";
 import { useDisplayPreferences } from "../../hooks/useDisplayPreferences";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { useIsNarrowScreen } from "../../hooks/useScreenSpace";
 import { useDestination } from "../../hooks/useSolarLocation";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";

@@ -1,10 +1,11 @@
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { useScreenFocus } from "../../hooks/useScreenFocus";
+import { useIsNarrowScreen } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
+import { SystemBars } from "../common/SystemBars";
 import { Countdown } from "../countdown/Countdown";
 import { ProgressPager } from "../progress/ProgressPager";
 import { ArcControl } from "../sky/ArcControl";
@@ -25,16 +26,16 @@ export function MainScreen(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const arcRef = useRef<View>(null);
   const chipRef = useRef<View>(null);
+  useScreenFocus(arcRef, { isRoot: true });
 
   return (
     <View testID={TEST_IDS.main.screen} className="flex-1">
-      <StatusBar style={theme.isLight ? "dark" : "light"} />
+      <SystemBars hasModal={screen.modal !== null} />
       <SkyBackdrop
         theme={theme}
         paletteMinute={frame.paletteMinute}
         starOpacity={frame.starOpacity}
         width={layout.width}
-        height={layout.height}
         horizonY={layout.arc.horizonY}
       />
       <ArcScene
@@ -57,7 +58,6 @@ export function MainScreen(): ReactElement {
           ref={arcRef}
           geometry={layout.arc}
           {...screen.arcLabels}
-          position={frame.marker?.position ?? 0}
           preview={preview}
           onOpenDetails={screen.openDetails}
           onOpenFact={screen.openFact}

@@ -20,7 +20,6 @@ const MAX_PROGRESS_TEXT_SCALE = 1.2;
 
 export type MainLayout = {
   width: number;
-  height: number;
   contentWidth: number;
   arc: ArcGeometry;
   markerRadius: number;
@@ -57,7 +56,6 @@ export function getMainLayout(
 
   return {
     width,
-    height,
     contentWidth,
     arc: {
       left: arcInset,

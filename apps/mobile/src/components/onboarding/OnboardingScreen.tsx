@@ -1,5 +1,4 @@
 import { SUNRISE_STOP_MINUTE } from "@noonmark/domain";
-import { StatusBar } from "expo-status-bar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +12,7 @@ import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
+import { SystemBars } from "../common/SystemBars";
 import { useMainLayout } from "../main/useMainLayout";
 import { ArcScene } from "../sky/ArcScene";
 import { SkyBackdrop } from "../sky/SkyBackdrop";
@@ -32,12 +32,11 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <PaletteProvider kind="sky">
-      <StatusBar style={theme.isLight ? "dark" : "light"} />
+      <SystemBars />
       <SkyBackdrop
         theme={theme}
         paletteMinute={SUNRISE_STOP_MINUTE}
         width={layout.width}
-        height={layout.height}
         horizonY={layout.arc.horizonY}
       />
       <ArcScene

@@ -3,10 +3,11 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Search from "lucide-react-native/icons/search";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 
 import { usePalette } from "../../contexts/PaletteContext";
 import { TEST_IDS } from "../../testing/testIds";
+import { withOpacity } from "../../theme/palettes";
 import { useFontStyle } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
@@ -30,7 +31,10 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElem
         aria-label={t("searchLabel")}
         placeholder={t("searchPlaceholder")}
         placeholderTextColor={colors.secondary}
-        selectionColor={colors.accent}
+        // Android draws this color opaque behind selected text; iOS uses it for the caret too.
+        selectionColor={Platform.OS === "android" ? withOpacity(colors.accent, 0.3) : colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         keyboardAppearance={isDark ? "dark" : "light"}
         value={text}
         onChangeText={onChangeText}

@@ -11,7 +11,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { TEST_IDS } from "../../testing/testIds";
-import { getAdjustableProps } from "../common/adjustableProps";
+import { useAdjustableProps } from "../common/useAdjustableProps";
 import type { MainLayout } from "../main/mainLayout";
 import type { SkyFrame } from "../sky/skyFrame";
 import { PageIndicator } from "./PageIndicator";
@@ -44,6 +44,13 @@ export function ProgressPager({ frame, layout, isVisible }: ProgressPagerProps):
         })
       : t("progress.value", { style, percent: getElapsedPercent(progress) });
 
+  const adjustableProps = useAdjustableProps({
+    label: t("progress.label"),
+    hint: t("progress.hint"),
+    valueText,
+    onAdjust: (direction) => selectPage(pageIndex + direction),
+  });
+
   return (
     <View>
       <GestureDetector gesture={swipe}>
@@ -51,12 +58,7 @@ export function ProgressPager({ frame, layout, isVisible }: ProgressPagerProps):
           testID={TEST_IDS.progress.pager}
           collapsable={false}
           className="overflow-hidden"
-          {...getAdjustableProps({
-            label: t("progress.label"),
-            hint: t("progress.hint"),
-            value: { now: pageIndex, max: PROGRESS_STYLES.length - 1, text: valueText },
-            onAdjust: (direction) => selectPage(pageIndex + direction),
-          })}
+          {...adjustableProps}
         >
           <Animated.View
             style={[

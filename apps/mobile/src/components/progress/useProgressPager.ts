@@ -74,7 +74,9 @@ export function useProgressPager(pageWidth: number): ProgressPagerState {
       const distance = -projectDrag(translationX, velocityX) / pageWidth;
       const changesPage = isSuccessful && Math.abs(distance) > PAGE_CHANGE_FRACTION;
       const targetIndex = clampPageIndex(pageIndex + (changesPage ? Math.sign(distance) : 0));
-      scrollPosition.set(withSpring(targetIndex, springConfig));
+      scrollPosition.set(
+        withSpring(targetIndex, { ...springConfig, velocity: -velocityX / pageWidth }),
+      );
       scheduleOnRN(selectPage, targetIndex);
     });
 

@@ -51,6 +51,8 @@ export function SlidingScreen({
     })
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
       if (isSuccessful && projectDrag(translationX, velocityX) > width / 2) {
+        // The slide continues at once; the effect takes it over when the stack has changed.
+        hiddenFraction.set(withSpring(1, { ...springConfig, velocity: velocityX / width }));
         scheduleOnRN(onBack);
       } else {
         hiddenFraction.set(withSpring(0, springConfig));

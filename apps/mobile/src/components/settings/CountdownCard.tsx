@@ -12,6 +12,7 @@ import { useAlertsSummary } from "../alerts/useAlertTexts";
 import { AppText } from "../common/AppText";
 import { LabeledCard } from "../common/Card";
 import { LinkRow } from "../common/Rows";
+import { getRadioProps } from "../common/radioProps";
 import { Touchable } from "../common/Touchable";
 import { LiveCountdownRow } from "./LiveCountdownRow";
 import { useSettingChoice } from "./useSettingChoice";
@@ -32,8 +33,7 @@ function CountdownModeControl(): ReactElement {
         return (
           <Touchable
             key={mode}
-            role="radio"
-            aria-checked={isSelected}
+            {...getRadioProps(isSelected)}
             onPress={() => selectMode(mode)}
             className={`items-center justify-center rounded-control border ${colorClasses} ${isLargeText ? "" : "flex-1"}`}
           >

@@ -11,6 +11,7 @@ import { AppText } from "../common/AppText";
 import { DividedList, LabeledCard } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ROW_CLASSES } from "../common/Rows";
+import { getRadioProps } from "../common/radioProps";
 import { Touchable } from "../common/Touchable";
 import { useSettingChoice } from "./useSettingChoice";
 
@@ -28,8 +29,7 @@ export function LanguageCard(): ReactElement {
             return (
               <Touchable
                 key={option}
-                role="radio"
-                aria-checked={isSelected}
+                {...getRadioProps(isSelected)}
                 accessibilityLanguage={option === "system" ? undefined : option}
                 onPress={() => selectOption(option)}
                 testID={TEST_IDS.settings.language(option)}

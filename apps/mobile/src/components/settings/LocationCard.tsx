@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import { useNavigation } from "../../contexts/NavigationContext";
 import { useIsLargeText } from "../../hooks/useDisplayPreferences";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
+import { useIsNarrowScreen } from "../../hooks/useScreenSpace";
 import { useManualSolarPlace } from "../../hooks/useSolarLocation";
 import { TEST_IDS } from "../../testing/testIds";
 import { Button } from "../common/Button";

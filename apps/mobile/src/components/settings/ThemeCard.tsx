@@ -10,6 +10,7 @@ import { useActiveLocation } from "../../hooks/useSolarLocation";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { LabeledCard } from "../common/Card";
+import { getRadioProps } from "../common/radioProps";
 import { Touchable } from "../common/Touchable";
 import { useSkyTimeline } from "../sky/useSkyTimeline";
 import { ThemeSwatch } from "./ThemeSwatch";
@@ -48,8 +49,7 @@ export function ThemeCard(): ReactElement {
           return (
             <Touchable
               key={themeId}
-              role="radio"
-              aria-checked={isSelected}
+              {...getRadioProps(isSelected)}
               onPress={() => selectTheme(themeId)}
               testID={TEST_IDS.settings.theme(themeId)}
               className="items-center gap-1"

@@ -21,13 +21,7 @@ export const ThemeSwatch = memo(function ThemeSwatch({
   const horizonY = Math.round(size * 0.7);
   return (
     <View className="overflow-hidden rounded-control" style={{ width: size, height: size }}>
-      <SkyBackdrop
-        theme={theme}
-        paletteMinute={paletteMinute}
-        width={size}
-        height={size}
-        horizonY={horizonY}
-      />
+      <SkyBackdrop theme={theme} paletteMinute={paletteMinute} width={size} horizonY={horizonY} />
       <ArcScene
         theme={theme}
         geometry={{ left: size * 0.14, right: size * 0.86, horizonY, height: size * 0.42 }}

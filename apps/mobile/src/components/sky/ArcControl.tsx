@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { TEST_IDS } from "../../testing/testIds";
-import { getAdjustableProps } from "../common/adjustableProps";
+import { useAdjustableProps } from "../common/useAdjustableProps";
 import { type ArcGeometry, findArcPosition } from "./arcGeometry";
 import type { TimePreview } from "./useTimePreview";
 
@@ -17,7 +17,6 @@ type ArcControlProps = {
   geometry: ArcGeometry;
   label: string;
   valueText: string;
-  position: number;
   preview: TimePreview;
   onOpenDetails: () => void;
   onOpenFact: () => void;
@@ -29,7 +28,6 @@ export function ArcControl({
   geometry,
   label,
   valueText,
-  position,
   preview,
   onOpenDetails,
   onOpenFact,
@@ -59,6 +57,18 @@ export function ArcControl({
 
   const endPreviewAction = { name: "endPreview", label: t("preview.end"), onAction: preview.end };
 
+  const adjustableProps = useAdjustableProps({
+    label,
+    hint: t("arc.hint"),
+    valueText,
+    onAdjust: preview.step,
+    otherActions: [
+      { name: "activate", label: t("arc.openDetails"), onAction: onOpenDetails },
+      { name: "openFact", label: t("arc.openFact"), onAction: onOpenFact },
+      ...(preview.previewMs === null ? [] : [endPreviewAction]),
+    ],
+  });
+
   return (
     <GestureDetector gesture={Gesture.Race(drag, longPress, tap)}>
       <View collapsable={false} className="flex-1">
@@ -68,17 +78,7 @@ export function ArcControl({
           className="flex-1"
           // VoiceOver delivers a double tap here; TalkBack sends the "activate" action.
           onAccessibilityTap={onOpenDetails}
-          {...getAdjustableProps({
-            label,
-            hint: t("arc.hint"),
-            value: { now: Math.round(position * 100), max: 100, text: valueText },
-            onAdjust: preview.step,
-            otherActions: [
-              { name: "activate", label: t("arc.openDetails"), onAction: onOpenDetails },
-              { name: "openFact", label: t("arc.openFact"), onAction: onOpenFact },
-              ...(preview.previewMs === null ? [] : [endPreviewAction]),
-            ],
-          })}
+          {...adjustableProps}
         />
       </View>
     </GestureDetector>

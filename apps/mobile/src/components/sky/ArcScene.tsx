@@ -16,6 +16,8 @@ import type { MoonShape } from "./MoonDisc";
 import { GLOW_SCALE, SkyMarker } from "./SkyMarker";
 
 const EASING_DURATION_MS = 900;
+/** A minute moves the marker by less than this, which is not worth an animation. */
+const MIN_EASED_DISTANCE = 0.01;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -51,7 +53,10 @@ function MarkerLayer({
 
   useEffect(() => {
     const timing = { duration: EASING_DURATION_MS, easing: Easing.out(Easing.cubic) };
-    position.set(shouldEase ? withTiming(marker.position, timing) : marker.position);
+    const isVisibleMove = Math.abs(marker.position - position.get()) > MIN_EASED_DISTANCE;
+    position.set(
+      shouldEase && isVisibleMove ? withTiming(marker.position, timing) : marker.position,
+    );
   }, [position, marker.position, shouldEase]);
 
   const trailProps = useAnimatedProps(() => ({ d: getArcPath(geometry, position.get()) }));

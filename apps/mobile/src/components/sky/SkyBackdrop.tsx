@@ -5,67 +5,60 @@ import {
   getSkyStyle,
   type Theme,
 } from "@noonmark/domain";
-import { memo, type ReactElement, useId } from "react";
-import { View } from "react-native";
-import Svg, { Defs, G, Line, LinearGradient, Rect, Stop } from "react-native-svg";
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, type ReactElement } from "react";
+import { View, type ViewStyle } from "react-native";
 
+import { withOpacity } from "../../theme/palettes";
 import { Stars } from "./Stars";
+
+type AtLeastTwo<Item> = [Item, Item, ...Item[]];
+
+type VerticalGradientProps = { stops: GradientStop[]; style: ViewStyle };
+
+// An SVG gradient of this size would be redrawn in software on every frame of a time preview.
+function VerticalGradient({ stops, style }: VerticalGradientProps): ReactElement {
+  return (
+    <LinearGradient
+      colors={stops.map(({ color }) => color) as AtLeastTwo<string>}
+      locations={stops.map(({ offset }) => offset) as AtLeastTwo<number>}
+      style={style}
+    />
+  );
+}
 
 type SkyBackdropProps = {
   theme: Theme;
   paletteMinute: number;
   width: number;
-  height: number;
   horizonY: number;
   starOpacity?: number;
 };
 
-function renderGradient(id: string, stops: GradientStop[]): ReactElement {
-  return (
-    <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-      {stops.map(({ offset, color }) => (
-        <Stop key={offset} offset={offset} stopColor={color} />
-      ))}
-    </LinearGradient>
-  );
-}
-
-/** The sky, the stars and the ground, behind the other children of its parent. */
+/** The sky, the stars and the ground. It fills its parent, behind the other children. */
 export const SkyBackdrop = memo(function SkyBackdrop({
   theme,
   paletteMinute,
   width,
-  height,
   horizonY,
   starOpacity = 0,
 }: SkyBackdropProps): ReactElement {
-  const id = useId();
-  const colors = getSkyColors(theme, paletteMinute);
-  const { sky, ground } = getSkyGradient(colors);
-  const [, , groundColor] = colors;
+  const { sky, ground } = getSkyGradient(getSkyColors(theme, paletteMinute));
+  const horizonColor = withOpacity(theme.foreground, theme.highContrast ? 1 : 0.12);
 
   return (
-    <View aria-hidden className="absolute inset-0" style={{ backgroundColor: groundColor }}>
-      <Svg width={width} height={height}>
-        <Defs>
-          {renderGradient(`${id}sky`, sky)}
-          {renderGradient(`${id}ground`, ground)}
-        </Defs>
-        <Rect width={width} height={horizonY} fill={`url(#${id}sky)`} />
-        <Rect y={horizonY} width={width} height={height - horizonY} fill={`url(#${id}ground)`} />
-        {getSkyStyle(theme).hasStars && starOpacity > 0 && (
-          <G opacity={starOpacity}>
-            <Stars width={width} horizonY={horizonY} />
-          </G>
-        )}
-        <Line
-          x2={width}
-          y1={horizonY + 0.5}
-          y2={horizonY + 0.5}
-          stroke={theme.foreground}
-          strokeOpacity={theme.highContrast ? 1 : 0.12}
-        />
-      </Svg>
+    <View aria-hidden className="absolute inset-0">
+      <VerticalGradient stops={sky} style={{ height: horizonY }} />
+      <VerticalGradient stops={ground} style={{ flex: 1 }} />
+      <View
+        className="absolute w-full"
+        style={{ top: horizonY, height: 1, backgroundColor: horizonColor }}
+      />
+      {getSkyStyle(theme).hasStars && starOpacity > 0 && (
+        <View className="absolute" style={{ opacity: starOpacity }}>
+          <Stars width={width} horizonY={horizonY} />
+        </View>
+      )}
     </View>
   );
 });

@@ -1,26 +1,29 @@
+import { useTranslation } from "react-i18next";
 import type { ViewProps } from "react-native";
 
-export type AccessibilityAction = { name: string; label?: string; onAction: () => void };
+type AccessibilityAction = { name: string; label: string; onAction: () => void };
 
 type AdjustableOptions = {
   label: string;
   hint: string;
-  value: { now: number; max: number; text: string };
+  /** Only text: TalkBack would read a numeric range as a second, unrelated percentage. */
+  valueText: string;
   onAdjust: (direction: -1 | 1) => void;
   otherActions?: AccessibilityAction[];
 };
 
 /** Returns the props that make a draggable view one adjustable element for screen readers. */
-export function getAdjustableProps({
+export function useAdjustableProps({
   label,
   hint,
-  value,
+  valueText,
   onAdjust,
   otherActions = [],
 }: AdjustableOptions): ViewProps {
+  const { t } = useTranslation();
   const actions: AccessibilityAction[] = [
-    { name: "increment", onAction: () => onAdjust(1) },
-    { name: "decrement", onAction: () => onAdjust(-1) },
+    { name: "increment", label: t("adjust.increment"), onAction: () => onAdjust(1) },
+    { name: "decrement", label: t("adjust.decrement"), onAction: () => onAdjust(-1) },
     ...otherActions,
   ];
   return {
@@ -28,10 +31,7 @@ export function getAdjustableProps({
     accessibilityRole: "adjustable",
     accessibilityHint: hint,
     "aria-label": label,
-    "aria-valuemin": 0,
-    "aria-valuemax": value.max,
-    "aria-valuenow": value.now,
-    "aria-valuetext": value.text,
+    "aria-valuetext": valueText,
     accessibilityActions: actions.map((action) => ({ name: action.name, label: action.label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ name }) => name === nativeEvent.actionName)?.onAction(),
