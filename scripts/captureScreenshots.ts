@@ -1,4 +1,5 @@
 import { mkdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import type { Browser } from "playwright-core";
@@ -69,7 +70,13 @@ const contactSheets: ContactSheet[] = [
 const pathFilter = new RegExp(process.argv[2] ?? "");
 exportPreview();
 const browser = await launchBrowser();
-for (const sheet of contactSheets.filter(({ outputPath }) => pathFilter.test(outputPath))) {
-  await captureContactSheet(browser, sheet);
+const pendingSheets = contactSheets.filter(({ outputPath }) => pathFilter.test(outputPath));
+
+async function capturePendingSheets(): Promise<void> {
+  for (let sheet = pendingSheets.shift(); sheet; sheet = pendingSheets.shift()) {
+    await captureContactSheet(browser, sheet);
+  }
 }
+
+await Promise.all(Array.from({ length: availableParallelism() }, capturePendingSheets));
 await browser.close();

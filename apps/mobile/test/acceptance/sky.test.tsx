@@ -164,7 +164,7 @@ describe("time preview", () => {
   }
 
   test("a drag moves the digits, the marker and the progress to that time", async () => {
-    await launchOnDevice();
+    await launchOnDevice({ settings: { progressStyle: "matrix" } });
 
     await startArcDrag(60);
     await moveArcDrag(ARC_CENTER_X);

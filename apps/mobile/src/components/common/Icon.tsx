@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { usePalette } from "../../contexts/PaletteContext";
@@ -12,7 +12,11 @@ export type Glyph = ComponentType<{ size: number; color: string; strokeWidth: nu
 type IconProps = { glyph: Glyph; size?: number; tone?: Tone };
 
 /** A decorative Lucide icon; the control around it carries the label. */
-export function Icon({ glyph: Glyph, size = 20, tone = "primary" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  size = 20,
+  tone = "primary",
+}: IconProps): ReactElement {
   const { colors } = usePalette();
   const scale = Math.min(useDisplayPreferences().fontScale, MAX_ICON_SCALE);
   const color = tone === "inverse" ? colors.background : colors[tone];
@@ -21,7 +25,7 @@ export function Icon({ glyph: Glyph, size = 20, tone = "primary" }: IconProps): 
       <Glyph size={size * scale} color={color} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 export function IconBadge({ glyph }: { glyph: Glyph }): ReactElement {
   return (

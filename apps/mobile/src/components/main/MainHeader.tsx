@@ -3,7 +3,7 @@ import Eye from "lucide-react-native/icons/eye";
 import Globe from "lucide-react-native/icons/globe";
 import Settings from "lucide-react-native/icons/settings";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, Ref } from "react";
+import { memo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -107,14 +107,11 @@ function HeaderTitle({
   );
 }
 
-export function MainHeader(props: MainHeaderProps): ReactElement {
+const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const { t } = useTranslation("main");
   const { push } = useNavigation();
-  const isNarrow = useIsNarrowScreen();
   return (
-    <View className={`min-h-12 flex-row items-center ${isNarrow ? "pl-4 pr-1" : "pl-6 pr-3"}`}>
-      <HeaderTitle {...props} />
-      <View className="grow" />
+    <View className="ml-auto flex-row">
       <IconButton
         glyph={Globe}
         label={t("openDestination")}
@@ -127,6 +124,16 @@ export function MainHeader(props: MainHeaderProps): ReactElement {
         onPress={() => push("settings")}
         testID={TEST_IDS.main.settings}
       />
+    </View>
+  );
+});
+
+export function MainHeader(props: MainHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  return (
+    <View className={`min-h-12 flex-row items-center ${isNarrow ? "pl-4 pr-1" : "pl-6 pr-3"}`}>
+      <HeaderTitle {...props} />
+      <HeaderButtons />
     </View>
   );
 }

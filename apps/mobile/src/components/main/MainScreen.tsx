@@ -78,7 +78,12 @@ export function MainScreen(): ReactElement {
         </View>
         <View className="grow justify-evenly" style={{ paddingBottom: insets.bottom }}>
           <Countdown frame={frame} fontSize={layout.countdownFontSize} isVisible={isVisible} />
-          <ProgressPager frame={frame} layout={layout} isVisible={isVisible} />
+          <ProgressPager
+            frame={frame}
+            timeline={screen.timeline}
+            layout={layout}
+            isVisible={isVisible}
+          />
         </View>
       </ScrollView>
 

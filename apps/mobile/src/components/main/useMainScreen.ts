@@ -8,12 +8,13 @@ import { useTheme } from "../../hooks/useTheme";
 import { drawNextFact } from "../facts/useFunFact";
 import { getSkyFrame, type SkyFrame } from "../sky/skyFrame";
 import { type ArcLabels, useArcLabels } from "../sky/useArcLabels";
-import { useSkyTimeline } from "../sky/useSkyTimeline";
+import { type SkyTimeline, useSkyTimeline } from "../sky/useSkyTimeline";
 import { type TimePreview, useTimePreview } from "../sky/useTimePreview";
 import type { MainModal } from "./MainModals";
 
 type MainScreenState = {
   theme: Theme;
+  timeline: SkyTimeline;
   frame: SkyFrame;
   preview: TimePreview;
   arcLabels: ArcLabels;
@@ -50,6 +51,7 @@ export function useMainScreen(): MainScreenState {
 
   return {
     theme,
+    timeline,
     frame,
     preview,
     arcLabels: useArcLabels(frame, timeline.moon),

@@ -1,54 +1,23 @@
-import Globe from "lucide-react-native/icons/globe";
-import History from "lucide-react-native/icons/history";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LabeledCard } from "../common/Card";
 import { ScreenLayout } from "../common/ScreenLayout";
-import { CityDataCredit } from "./CityDataCredit";
-import { DestinationActions, ManualCityActions } from "./PickerActions";
-import { PlaceRow } from "./PlaceRow";
+import { PlacePickerContent } from "./PlacePickerContent";
 import { SearchField } from "./SearchField";
-import { SearchResults, SearchStatusLine } from "./SearchResults";
-import { type PickerPurpose, usePlacePicker } from "./usePlacePicker";
+import type { PickerPurpose } from "./usePlacePicker";
 
 export function PlacePickerScreen({ purpose }: { purpose: PickerPurpose }): ReactElement {
   const { t } = useTranslation("places");
-  const picker = usePlacePicker(purpose);
-  const { query, results, status, recentPlaces, selectPlace } = picker;
-  const isSearching = query !== "";
-  const Actions = purpose === "destination" ? DestinationActions : ManualCityActions;
+  const [inputText, setInputText] = useState("");
+  // Deferred, so that a keystroke shows in the field without waiting for the rows.
+  const query = useDeferredValue(inputText.trim().replace(/\s+/g, " "));
 
   return (
     <ScreenLayout
       title={t(`title.${purpose}`)}
-      toolbar={<SearchField text={picker.inputText} onChangeText={picker.setInputText} />}
+      toolbar={<SearchField text={inputText} onChangeText={setInputText} />}
     >
-      {isSearching && <SearchStatusLine status={status} resultCount={results.length} />}
-      <Actions onClear={() => selectPlace(null)} />
-      {isSearching && (
-        <SearchResults query={query} places={results} status={status} onSelect={selectPlace} />
-      )}
-      {!isSearching && recentPlaces.length > 0 && (
-        <LabeledCard glyph={History} label={t("recent")}>
-          {recentPlaces.map((place) => (
-            <PlaceRow
-              key={place.id}
-              place={place}
-              onSelect={selectPlace}
-              onRemove={picker.removeRecentPlace}
-            />
-          ))}
-        </LabeledCard>
-      )}
-      {!isSearching && (
-        <LabeledCard glyph={Globe} label={t("suggested")}>
-          {picker.suggestedPlaces.map((place) => (
-            <PlaceRow key={place.id} place={place} onSelect={selectPlace} />
-          ))}
-        </LabeledCard>
-      )}
-      <CityDataCredit />
+      <PlacePickerContent purpose={purpose} query={query} />
     </ScreenLayout>
   );
 }

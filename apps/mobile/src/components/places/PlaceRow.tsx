@@ -1,28 +1,16 @@
-import {
-  findMatchRange,
-  formatUtcOffset,
-  getUtcOffsetMinutes,
-  isSunUp,
-  MINUTE_MS,
-  type Place,
-} from "@noonmark/domain";
-import Moon from "lucide-react-native/icons/moon";
-import Sun from "lucide-react-native/icons/sun";
+import { findMatchRange, type Place } from "@noonmark/domain";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useLocale } from "../../contexts/LocaleContext";
-import { useServices } from "../../contexts/ServicesContext";
 import { useIsLargeText } from "../../hooks/useDisplayPreferences";
-import { useObservable } from "../../hooks/useObservable";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
-import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { ROW_CLASSES } from "../common/Rows";
 import { Touchable } from "../common/Touchable";
+import { PlaceTime } from "./PlaceTime";
 
 function HighlightedName({ name, query }: { name: string; query: string }): ReactElement {
   const range = findMatchRange(name, query);
@@ -57,22 +45,8 @@ export function PlaceRow({
   onRemove,
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation("places");
-  const { formatter } = useLocale();
-  const { clockStore } = useServices();
-  const nowMs = useObservable(clockStore.minuteMs);
-  const { timeZone } = useObservable(clockStore.locale);
   const isLargeText = useIsLargeText();
-  const offsetMinutes = getUtcOffsetMinutes(nowMs, place.tz);
   const area = [showsRegion && place.region, place.country].filter(Boolean).join(", ");
-
-  function describeDifference(): string {
-    const minutes = offsetMinutes - getUtcOffsetMinutes(nowMs, timeZone);
-    if (minutes === 0) {
-      return t("difference.same");
-    }
-    const duration = formatter.formatDuration(Math.abs(minutes) * MINUTE_MS);
-    return t(minutes > 0 ? "difference.ahead" : "difference.behind", { duration });
-  }
 
   return (
     <View className="flex-row items-center">
@@ -89,15 +63,12 @@ export function PlaceRow({
             </AppText>
           )}
         </View>
-        <View className={isLargeText ? "" : "items-end"}>
-          <View className="flex-row items-center gap-1.5">
-            <Icon glyph={isSunUp(place, nowMs) ? Sun : Moon} size={14} tone="secondary" />
-            <AppText className="shrink">{formatter.formatTime(nowMs, place.tz)}</AppText>
-          </View>
-          <AppText size="caption" tone="secondary">
-            {onRemove ? describeDifference() : formatUtcOffset(offsetMinutes)}
-          </AppText>
-        </View>
+        <PlaceTime
+          lat={place.lat}
+          lon={place.lon}
+          tz={place.tz}
+          showsDifference={onRemove !== undefined}
+        />
       </Touchable>
       {onRemove && (
         <View className="-mr-3">

@@ -6,7 +6,7 @@ import {
   type Place,
   removeRecentDestination,
 } from "@noonmark/domain";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { useNavigation } from "../../contexts/NavigationContext";
@@ -18,10 +18,6 @@ import { type SearchStatus, useCitySearch } from "./useCitySearch";
 export type PickerPurpose = "destination" | "manual";
 
 type PlacePickerState = {
-  inputText: string;
-  setInputText: (text: string) => void;
-  /** `inputText` without surrounding or repeated spaces. */
-  query: string;
   results: Place[];
   status: SearchStatus;
   recentPlaces: Place[];
@@ -31,13 +27,11 @@ type PlacePickerState = {
   removeRecentPlace: (place: Place) => void;
 };
 
-export function usePlacePicker(purpose: PickerPurpose): PlacePickerState {
+export function usePlacePicker(purpose: PickerPurpose, query: string): PlacePickerState {
   const { language } = useLocale();
   const { settingsStore, adapters } = useServices();
   const navigation = useNavigation();
   const recentDestinations = useSetting("recentDestinations");
-  const [inputText, setInputText] = useState("");
-  const query = inputText.trim().replace(/\s+/g, " ");
   const { places: results, status } = useCitySearch(query);
 
   const recentPlaces = useMemo(
@@ -76,9 +70,6 @@ export function usePlacePicker(purpose: PickerPurpose): PlacePickerState {
   }
 
   return {
-    inputText,
-    setInputText,
-    query,
     results,
     status,
     recentPlaces,

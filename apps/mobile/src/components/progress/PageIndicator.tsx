@@ -1,5 +1,5 @@
 import { PROGRESS_STYLES } from "@noonmark/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { usePalette } from "../../contexts/PaletteContext";
@@ -10,7 +10,7 @@ const CURRENT_DOT_WIDTH = 20;
 
 type PageDotProps = { index: number; scrollPosition: SharedValue<number> };
 
-function PageDot({ index, scrollPosition }: PageDotProps): ReactElement {
+const PageDot = memo(function PageDot({ index, scrollPosition }: PageDotProps): ReactElement {
   const { colors } = usePalette();
   const dotStyle = useAnimatedStyle(() => {
     const proximity = Math.max(0, 1 - Math.abs(scrollPosition.get() - index));
@@ -27,7 +27,7 @@ function PageDot({ index, scrollPosition }: PageDotProps): ReactElement {
       ]}
     />
   );
-}
+});
 
 type PageIndicatorProps = {
   label: string;

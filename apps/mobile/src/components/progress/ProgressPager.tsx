@@ -1,10 +1,5 @@
-import {
-  getDayProgress,
-  MATRIX_DOT_COUNT,
-  PROGRESS_STYLES,
-  type ProgressStyle,
-} from "@noonmark/domain";
-import type { ComponentType, ReactElement } from "react";
+import { getDayProgress, MATRIX_DOT_COUNT, PROGRESS_STYLES } from "@noonmark/domain";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -14,22 +9,25 @@ import { TEST_IDS } from "../../testing/testIds";
 import { useAdjustableProps } from "../common/useAdjustableProps";
 import type { MainLayout } from "../main/mainLayout";
 import type { SkyFrame } from "../sky/skyFrame";
+import type { SkyTimeline } from "../sky/useSkyTimeline";
 import { PageIndicator } from "./PageIndicator";
-import { ProgressBar } from "./ProgressBar";
-import { ProgressMatrix } from "./ProgressMatrix";
-import { ProgressRing } from "./ProgressRing";
-import { getElapsedPercent, type ProgressViewProps } from "./progressViewProps";
+import { ProgressPage } from "./ProgressPage";
+import { getElapsedPercent } from "./progressViewProps";
 import { useProgressPager } from "./useProgressPager";
 
-const VIEWS: Record<ProgressStyle, ComponentType<ProgressViewProps>> = {
-  bar: ProgressBar,
-  ring: ProgressRing,
-  matrix: ProgressMatrix,
+type ProgressPagerProps = {
+  frame: SkyFrame;
+  timeline: SkyTimeline;
+  layout: MainLayout;
+  isVisible: boolean;
 };
 
-type ProgressPagerProps = { frame: SkyFrame; layout: MainLayout; isVisible: boolean };
-
-export function ProgressPager({ frame, layout, isVisible }: ProgressPagerProps): ReactElement {
+export function ProgressPager({
+  frame,
+  timeline,
+  layout,
+  isVisible,
+}: ProgressPagerProps): ReactElement {
   const { t } = useTranslation("main");
   const { currentStyle, pageIndex, scrollPosition, swipe, trackStyle, selectPage } =
     useProgressPager(layout.width);
@@ -67,24 +65,18 @@ export function ProgressPager({ frame, layout, isVisible }: ProgressPagerProps):
             ]}
           >
             {PROGRESS_STYLES.map((pageStyle) => {
-              const ProgressView = VIEWS[pageStyle];
+              const isCurrent = pageStyle === currentStyle;
+              // Pages that are off screen stay at the present, so a preview frame skips them.
               return (
-                <View
+                <ProgressPage
                   key={pageStyle}
-                  testID={TEST_IDS.progress.page(pageStyle)}
-                  aria-hidden={pageStyle !== currentStyle}
-                  className="items-center justify-center"
-                  style={{ width: layout.width, height: layout.pagerHeight }}
-                >
-                  <ProgressView
-                    day={frame.day}
-                    progress={progress}
-                    width={layout.contentWidth}
-                    height={layout.pagerHeight}
-                    scale={layout.progressScale}
-                    isVisible={isVisible && pageStyle === currentStyle}
-                  />
-                </View>
+                  progressStyle={pageStyle}
+                  day={isCurrent ? frame.day : timeline.today}
+                  epochMs={isCurrent ? frame.epochMs : timeline.nowMs}
+                  layout={layout}
+                  isCurrent={isCurrent}
+                  isVisible={isVisible && isCurrent}
+                />
               );
             })}
           </Animated.View>

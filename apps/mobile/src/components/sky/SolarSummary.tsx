@@ -1,5 +1,5 @@
 import { MINUTE_MS, roundToMinute, type SkyArc, type SolarEvent } from "@noonmark/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +14,11 @@ type SolarSummaryProps = { arc: SkyArc; day: TimelineDay; epochMs: number };
 
 type EventLabelProps = { event: SolarEvent; timeZone: string; side: "left" | "right" };
 
-function EventLabel({ event, timeZone, side }: EventLabelProps): ReactElement {
+const EventLabel = memo(function EventLabel({
+  event,
+  timeZone,
+  side,
+}: EventLabelProps): ReactElement {
   const { t } = useTranslation("main");
   const { formatter } = useLocale();
   const isLargeText = useIsLargeText();
@@ -33,7 +37,7 @@ function EventLabel({ event, timeZone, side }: EventLabelProps): ReactElement {
       <AppText weight="medium">{formatter.formatTime(event.epochMs, timeZone)}</AppText>
     </View>
   );
-}
+});
 
 function TimeUntilEvent({ event, epochMs }: { event: SolarEvent; epochMs: number }): ReactElement {
   const { t } = useTranslation("main");
