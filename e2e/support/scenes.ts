@@ -27,10 +27,11 @@ const SYDNEY_NIGHT = { tz: "Australia/Sydney", now: "2027-01-15T11:00:18Z" };
 const SUNSET_ALERT: AlertRule[] = [
   { event: "sunset", enabled: true, offsetMinutes: -15, scheduledIds: [] },
 ];
+const SPINNER_SELECTOR = '[role="progressbar"]';
 const TO_ALERTS = [main.settings, settings.alerts];
 
 function waitForSpinners(page: Page): Promise<void> {
-  return page.locator('[role="progressbar"]').waitFor({ state: "detached" });
+  return page.locator(SPINNER_SELECTOR).waitFor({ state: "detached" });
 }
 
 function createDetailsScene(parameters: Scene["parameters"]): Scene {
@@ -43,9 +44,9 @@ function createSearchScene(query: string, parameters: Scene["parameters"]): Scen
     taps: [main.destination],
     async prepare(page) {
       await page.getByTestId(places.search).fill(query);
-      if (parameters?.geocoder !== "timeout") {
-        await waitForSpinners(page);
-      }
+      // The picker announces its result when the geocoder has answered.
+      const isPending = parameters?.geocoder === "timeout";
+      await page.locator(isPending ? SPINNER_SELECTOR : '[role="status"]:not(:empty)').waitFor();
     },
   };
 }

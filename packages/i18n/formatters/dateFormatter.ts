@@ -10,9 +10,16 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** These stand alone, where Spanish and French capitalize the weekday. */
+const HEADING_STYLES: DateStyle[] = ["weekdayAndDate", "dateWithYear"];
+
 export type DateFormatter = {
   formatDate: (epochMs: number, timeZone: string, style: DateStyle) => string;
 };
+
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 /** Prefers the device's regional variant of `language`, which decides the order of day and month. */
 function resolveDateLocale(language: Language, deviceLanguageTags: string[]): string {
@@ -39,7 +46,8 @@ export function createDateFormatter(
         ...DATE_STYLES[style],
         timeZone: "UTC",
       });
-      const text = formatters[style].format(getWallClock(epochMs, timeZone));
+      const intlText = formatters[style].format(getWallClock(epochMs, timeZone));
+      const text = HEADING_STYLES.includes(style) ? capitalizeFirstLetter(intlText) : intlText;
       // French requires an ordinal for day 1 ("1er mars"), which Intl does not produce.
       return language === "fr" ? text.replace(/\b1\b/, "1er") : text;
     },

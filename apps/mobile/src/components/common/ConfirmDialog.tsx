@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BACKDROP_COLOR } from "../../theme/palettes";
 import { AppText } from "./AppText";
@@ -20,11 +21,15 @@ export function ConfirmDialog({
   ...modalProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { label, onClose } = modalProps;
 
   return (
     <ModalLayer animationType="fade" {...modalProps}>
-      <View className="flex-1 items-center justify-center px-5 py-14">
+      <View
+        className="flex-1 items-center justify-center px-5"
+        style={{ paddingVertical: Math.max(insets.top, insets.bottom) }}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { usePalette } from "../../contexts/PaletteContext";
+import { useIsLargeText } from "../../hooks/useDisplayPreferences";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { useSheetContentWidth } from "../common/BottomSheet";
@@ -45,6 +46,7 @@ type YearChartSectionProps = {
 export function YearChartSection({ day, details, onStep }: YearChartSectionProps): ReactElement {
   const { t } = useTranslation("details");
   const { formatter } = useLocale();
+  const isLargeText = useIsLargeText();
   const { colors } = usePalette();
   const { year, dayIndex, dayCount } = getYearPosition(day.bounds.startMs, day.timeZone);
   const today = getYearPosition(day.nowMs, day.timeZone);
@@ -82,7 +84,10 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
         <AppText role="heading" size="detail" weight="medium" className="max-w-full">
           {t("chart.title", { year })}
         </AppText>
-        <ChartLegend />
+        {/* The date at the top of the sheet can be scrolled out of view during a drag. */}
+        <AppText size="caption" tone="secondary" className={isLargeText ? "w-full" : ""}>
+          {formatter.formatDate(day.bounds.startMs, day.timeZone, "dayAndMonth")}
+        </AppText>
       </View>
       <View className="flex-row">
         <TimeAxis />
@@ -111,10 +116,7 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
           <MonthAxis />
         </View>
       </View>
-      {/* The date at the top of the sheet can be scrolled out of view during a drag. */}
-      <AppText size="caption" tone="secondary" className="text-center">
-        {selectionText}
-      </AppText>
+      <ChartLegend />
     </View>
   );
 }

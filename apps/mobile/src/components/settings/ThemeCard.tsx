@@ -18,7 +18,8 @@ import { useSettingChoice } from "./useSettingChoice";
 
 const MAX_SWATCH_SIZE = 104;
 /** The width that the longest word of a theme name needs at the default text size. */
-const MIN_CELL_WIDTH = 80;
+const MIN_LABEL_WIDTH = 76;
+const MIN_CELL_WIDTH = MIN_LABEL_WIDTH + 4;
 const MAX_SCREEN_CONTENT_WIDTH = 640;
 /** The screen's gutters, the card's border and the grid's margins. */
 const HORIZONTAL_SPACING = 2 * (16 + 1 + 8);
@@ -64,7 +65,8 @@ export function ThemeCard(): ReactElement {
                 size="caption"
                 weight={isSelected ? "medium" : "regular"}
                 tone={isSelected ? "accent" : "primary"}
-                className="max-w-full px-0.5 text-center"
+                className="text-center"
+                style={{ maxWidth: Math.max(MIN_LABEL_WIDTH, cellWidth - SELECTION_RING_SPACING) }}
               >
                 {t(THEMES[themeId].nameKey)}
               </AppText>
