@@ -61,7 +61,7 @@ describe("formatDate", () => {
   it.each([
     ["2027-03-01", "dayAndMonth", "1er mars"],
     ["2027-03-01", "weekdayAndDate", "Lundi 1er mars"],
-    ["2031-03-01", "dateWithYear", "sam. 1er mars 2031"],
+    ["2031-03-01", "dateWithYear", "Sam. 1er mars 2031"],
     ["2027-03-11", "dayAndMonth", "11 mars"],
     ["2027-03-21", "dayAndMonth", "21 mars"],
   ] as const)("uses a French ordinal only for day 1: %s as %s", (date, style, expected) => {
