@@ -11,6 +11,7 @@ export const PREVIEW_ORIGIN = "http://localhost";
 
 export const SCREENS = {
   small: { width: 320, height: 568, insets: "20,0" },
+  compact: { width: 360, height: 780, insets: "24,48" },
   regular: { width: 390, height: 844, insets: "59,34" },
   large: { width: 430, height: 932, insets: "59,34" },
   tablet: { width: 820, height: 1180, insets: "24,20" },

@@ -20,6 +20,7 @@ export const LAYOUT_VARIANTS: Record<string, PreviewOptions> = {
     parameters: { locale, fontScale: 2 },
   })),
   ...createVariants("regular", LOCALES, (locale) => ({ parameters: { locale } })),
+  "compact-115-de-DE": { screen: "compact", parameters: { locale: "de-DE", fontScale: 1.15 } },
   "regular-130-de-DE": { parameters: { locale: "de-DE", fontScale: 1.3 } },
   "regular-200-en-GB": { parameters: { fontScale: 2 } },
   large: { screen: "large" },

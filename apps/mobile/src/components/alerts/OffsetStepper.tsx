@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useServices } from "../../contexts/ServicesContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
-import { useHasTightMargins } from "../../hooks/useScreenSpace";
+import { useHasTightMargins, useIsLargeText } from "../../hooks/useScreenSpace";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { type Glyph, Icon, IconBadge } from "./Icon";

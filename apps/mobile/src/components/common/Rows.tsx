@@ -2,7 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { Switch, View } from "react-native";
 
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { SWITCH_COLORS } from "../../theme/palettes";
 import { AppText } from "./AppText";
 import { type Glyph, Icon, IconBadge } from "./Icon";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";

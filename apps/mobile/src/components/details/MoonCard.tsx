@@ -12,7 +12,7 @@ import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { useLocale } from "../../contexts/LocaleContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { useTheme } from "../../hooks/useTheme";
 import { LIGHT_BAND_COLORS } from "../../theme/palettes";
 import { AppText } from "../common/AppText";

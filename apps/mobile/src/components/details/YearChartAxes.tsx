@@ -59,7 +59,7 @@ function LegendEntry({ label, color, dashPattern }: LegendEntryProps): ReactElem
 export function ChartLegend(): ReactElement {
   const { t } = useTranslation("details");
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-between gap-x-3">
+    <View aria-hidden className="flex-row flex-wrap justify-end gap-x-3">
       <LegendEntry label={t("today")} color={TODAY_COLOR} />
       <LegendEntry label={t("chart.solstice")} color={SOLSTICE_COLOR} dashPattern="3 3" />
     </View>

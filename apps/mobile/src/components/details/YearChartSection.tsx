@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { usePalette } from "../../contexts/PaletteContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { useSheetContentWidth } from "../common/BottomSheet";

@@ -6,7 +6,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PaletteProvider } from "../../contexts/PaletteContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { useTheme } from "../../hooks/useTheme";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { TEST_IDS } from "../../testing/testIds";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";

@@ -13,8 +13,8 @@ import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
 import { useObservable } from "../../hooks/useObservable";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useNavigation } from "../../contexts/NavigationContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { useDestination } from "../../hooks/useSolarLocation";
 import { TEST_IDS } from "../../testing/testIds";
 import { useAlertsSummary } from "../alerts/useAlertTexts";

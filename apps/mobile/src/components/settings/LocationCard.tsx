@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useNavigation } from "../../contexts/NavigationContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useIsNarrowScreen } from "../../hooks/useScreenSpace";
+import { useIsLargeText, useIsNarrowScreen } from "../../hooks/useScreenSpace";
 import { useManualSolarPlace } from "../../hooks/useSolarLocation";
 import { TEST_IDS } from "../../testing/testIds";
 import { Button } from "../common/Button";

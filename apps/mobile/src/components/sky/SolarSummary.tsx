@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
-import { useIsLargeText } from "../../hooks/useDisplayPreferences";
+import { useIsLargeText } from "../../hooks/useScreenSpace";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { SOLAR_EVENT_GLYPHS } from "./solarEventGlyphs";
