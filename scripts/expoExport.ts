@@ -24,7 +24,7 @@ export function exportPreview(): void {
   runExpoExport("apps/mobile/dev", PREVIEW_OUTPUT_DIRECTORY, "--platform web");
 }
 
-export function exportRelease(): void {
-  const options = "--platform ios --platform android --source-maps";
+export function exportRelease({ hasSourceMaps }: { hasSourceMaps: boolean }): void {
+  const options = `--platform ios --platform android ${hasSourceMaps ? "--source-maps" : ""}`;
   runExpoExport("apps/mobile", RELEASE_OUTPUT_DIRECTORY, options);
 }

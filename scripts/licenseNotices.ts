@@ -2,7 +2,6 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { REPOSITORY_DIRECTORY } from "./expoExport";
-import type { ReleaseBundle } from "./releaseBundles";
 
 export const LICENSES_PATH = path.join(
   REPOSITORY_DIRECTORY,
@@ -36,11 +35,11 @@ function readPackageNotice(packagePath: string): LicenseNotice {
   return { packages: [name], license: license ?? "", text };
 }
 
-/** Returns the notices of the CLDR data and of every npm package in `bundles`. */
-export function listLicenseNotices(bundles: ReleaseBundle[]): LicenseNotice[] {
-  const packagePaths = bundles
-    .flatMap(({ modulePaths }) => modulePaths)
-    .flatMap((modulePath) => modulePath.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/)?.[0] ?? []);
+/** Returns the notices of the CLDR data and of every npm package in `modulePaths`. */
+export function listLicenseNotices(modulePaths: string[]): LicenseNotice[] {
+  const packagePaths = modulePaths.flatMap(
+    (modulePath) => modulePath.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/)?.[0] ?? [],
+  );
   const cldrLicensePath = path.join(
     REPOSITORY_DIRECTORY,
     "packages/domain/places/cldr-license.txt",

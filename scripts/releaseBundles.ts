@@ -1,14 +1,7 @@
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { RELEASE_OUTPUT_DIRECTORY } from "./expoExport";
-
-export type ReleaseBundle = {
-  platform: string;
-  byteCount: number;
-  /** The path of each module from the repository root, with a leading slash. */
-  modulePaths: string[];
-};
+import { exportRelease, RELEASE_OUTPUT_DIRECTORY } from "./expoExport";
 
 type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
 
@@ -16,16 +9,22 @@ function readJson<Value>(filePath: string): Value {
   return JSON.parse(readFileSync(filePath, "utf8"));
 }
 
-/** Reads the output of the last `exportRelease`. */
-export function readReleaseBundles(): ReleaseBundle[] {
+/** Exports the iOS and Android bundles and returns the path of each by platform. */
+export function exportBundles(options: { hasSourceMaps: boolean }): Map<string, string> {
+  exportRelease(options);
   const metadataPath = path.join(RELEASE_OUTPUT_DIRECTORY, "metadata.json");
   const { fileMetadata } = readJson<ExportMetadata>(metadataPath);
-  return Object.entries(fileMetadata).map(([platform, { bundle }]) => {
-    const bundlePath = path.join(RELEASE_OUTPUT_DIRECTORY, bundle);
-    return {
+  return new Map(
+    Object.entries(fileMetadata).map(([platform, { bundle }]) => [
       platform,
-      byteCount: statSync(bundlePath).size,
-      modulePaths: readJson<{ sources: string[] }>(`${bundlePath}.map`).sources,
-    };
-  });
+      path.join(RELEASE_OUTPUT_DIRECTORY, bundle),
+    ]),
+  );
+}
+
+/** Exports both bundles and returns their modules' paths, such as /apps/mobile/index.ts. */
+export function listBundledModulePaths(): string[] {
+  return [...exportBundles({ hasSourceMaps: true }).values()].flatMap(
+    (bundlePath) => readJson<{ sources: string[] }>(`${bundlePath}.map`).sources,
+  );
 }

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { AlertRule } from "../alerts/alertRule";
 import { findNearestCity, type Place } from "../places";
@@ -14,7 +14,7 @@ const PROGRESS_STYLE_BY_VERSION_1_STYLE = new Map<unknown, string>([
 
 const citySchema = z.object({
   name: z.string(),
-  country: z.catch(z.string(), ""),
+  country: z.string().catch(""),
   latitude: latitudeSchema,
   longitude: longitudeSchema,
   timezone: z.string(),

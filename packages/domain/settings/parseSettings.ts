@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { migrateVersion1 } from "./migrateVersion1";
 import { SETTINGS_SCHEMA_VERSION, type Settings } from "./settings";

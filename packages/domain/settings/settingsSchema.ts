@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import {
   ALERT_OFFSET_STEP_MINUTES,
@@ -17,44 +17,42 @@ import {
   type Settings,
 } from "./settings";
 
-export const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
-export const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
+type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
 
 export const alertOffsetSchema = z
+  .number()
   .int()
-  .check(
-    z.gte(-MAX_ALERT_OFFSET_MINUTES),
-    z.lte(MAX_ALERT_OFFSET_MINUTES),
-    z.multipleOf(ALERT_OFFSET_STEP_MINUTES),
-  );
+  .min(-MAX_ALERT_OFFSET_MINUTES)
+  .max(MAX_ALERT_OFFSET_MINUTES)
+  .multipleOf(ALERT_OFFSET_STEP_MINUTES);
 
 const placeSchema = z.object({
   id: z.string(),
-  name: z.string().check(z.minLength(1)),
+  name: z.string().min(1),
   country: z.string(),
-  region: z.optional(z.string()),
+  region: z.string().optional(),
   lat: latitudeSchema,
   lon: longitudeSchema,
-  tz: z.string().check(z.minLength(1)),
+  tz: z.string().min(1),
   source: z.enum(["catalog", "geocoder"]),
 });
 
 const alertRuleSchema = z.object({
   event: z.enum(["sunrise", "sunset"]),
-  enabled: z.catch(z.boolean(), false),
-  offsetMinutes: z.catch(alertOffsetSchema, 0),
-  scheduledIds: z.catch(z.array(z.string()), []),
+  enabled: z.boolean().catch(false),
+  offsetMinutes: alertOffsetSchema.catch(0),
+  scheduledIds: z.array(z.string()).catch([]),
 });
 
-/** Parses an array by dropping its invalid items, then passes the rest to `normalize`. */
-function createListSchema<Item>(
-  itemSchema: z.ZodMiniType<Item>,
-  normalize: (items: Item[]) => Item[],
-): z.ZodMiniType<Item[]> {
-  return z.pipe(
-    z.catch(z.array(z.catch(z.nullable(itemSchema), null)), []),
-    z.transform((items) => normalize(items.filter((item): item is Item => item !== null))),
-  );
+/** Parses an array by dropping its invalid items. Anything else becomes an empty array. */
+function createListSchema<Item>(itemSchema: Schema<Item>): Schema<Item[]> {
+  return z
+    .array(itemSchema.nullable().catch(null))
+    .catch([])
+    .transform((items) => items.filter((item): item is Item => item !== null));
 }
 
 function completeAlertRules(rules: AlertRule[]): AlertRule[] {
@@ -63,34 +61,33 @@ function completeAlertRules(rules: AlertRule[]): AlertRule[] {
   );
 }
 
-const factIdsSchema = createListSchema(z.int().check(z.gte(0), z.lt(FACT_COUNT)), (ids) => [
+const factIdsSchema = createListSchema(z.number().int().min(0).lt(FACT_COUNT)).transform((ids) => [
   ...new Set(ids),
 ]);
 
 /** Every field has its own fallback, so one invalid value never resets another. */
-export const settingsSchema: z.ZodMiniType<Settings> = z.object({
-  schemaVersion: z.catch(z.int().check(z.gte(SETTINGS_SCHEMA_VERSION)), defaults.schemaVersion),
-  onboardingCompleted: z.catch(z.boolean(), defaults.onboardingCompleted),
-  progressStyle: z.catch(z.enum(PROGRESS_STYLES), defaults.progressStyle),
-  countdownMode: z.catch(z.enum(COUNTDOWN_MODES), defaults.countdownMode),
-  themeId: z.catch(z.enum(THEME_IDS), defaults.themeId),
-  language: z.catch(z.enum(["system", ...LANGUAGES]), defaults.language),
-  liveActivityEnabled: z.catch(z.boolean(), defaults.liveActivityEnabled),
-  destination: z.catch(z.nullable(placeSchema), null),
-  recentDestinations: createListSchema(placeSchema, (places) =>
+export const settingsSchema: Schema<Settings> = z.object({
+  schemaVersion: z.number().int().safe().min(SETTINGS_SCHEMA_VERSION).catch(defaults.schemaVersion),
+  onboardingCompleted: z.boolean().catch(defaults.onboardingCompleted),
+  progressStyle: z.enum(PROGRESS_STYLES).catch(defaults.progressStyle),
+  countdownMode: z.enum(COUNTDOWN_MODES).catch(defaults.countdownMode),
+  themeId: z.enum(THEME_IDS).catch(defaults.themeId),
+  language: z.enum(["system", ...LANGUAGES]).catch(defaults.language),
+  liveActivityEnabled: z.boolean().catch(defaults.liveActivityEnabled),
+  destination: placeSchema.nullable().catch(null),
+  recentDestinations: createListSchema(placeSchema).transform((places) =>
     places.slice(0, MAX_RECENT_DESTINATION_COUNT),
   ),
-  manualSolarPlace: z.catch(z.nullable(placeSchema), null),
-  lastKnownLocation: z.catch(
-    z.nullable(
-      z.object({ lat: latitudeSchema, lon: longitudeSchema, at: z.iso.datetime({ offset: true }) }),
-    ),
-    null,
-  ),
-  lastLocationLookupSucceeded: z.catch(z.boolean(), defaults.lastLocationLookupSucceeded),
-  factCursor: z.catch(
-    z.object({ solar: factIdsSchema, lunar: factIdsSchema }),
-    defaults.factCursor,
-  ),
-  alerts: createListSchema(alertRuleSchema, completeAlertRules),
+  manualSolarPlace: placeSchema.nullable().catch(null),
+  lastKnownLocation: z
+    .object({
+      lat: latitudeSchema,
+      lon: longitudeSchema,
+      at: z.string().datetime({ offset: true }),
+    })
+    .nullable()
+    .catch(null),
+  lastLocationLookupSucceeded: z.boolean().catch(defaults.lastLocationLookupSucceeded),
+  factCursor: z.object({ solar: factIdsSchema, lunar: factIdsSchema }).catch(defaults.factCursor),
+  alerts: createListSchema(alertRuleSchema).transform(completeAlertRules),
 });

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { Interval } from "../day/interval";
 import { getCivilDate } from "../day/timeZone";
@@ -13,16 +13,16 @@ import {
   type SolarEventKind,
 } from "./solarEvents";
 
-const solarEventSchema = z.object({ kind: z.enum(SOLAR_EVENT_KINDS), epochMs: z.int() });
+const solarEventSchema = z.object({ kind: z.enum(SOLAR_EVENT_KINDS), epochMs: z.number().int() });
 
 export const solarDaySchema = z.object({
-  date: z.iso.date(),
+  date: z.string().date(),
   /** The rounded coordinates as "lat,lon". */
   placeId: z.string(),
   /** The first sunrise of the date. */
-  sunrise: z.nullable(z.iso.datetime()),
+  sunrise: z.string().datetime().nullable(),
   /** The last sunset of the date. */
-  sunset: z.nullable(z.iso.datetime()),
+  sunset: z.string().datetime().nullable(),
   polar: z.enum(["none", "day", "night"]),
   /** Every event of the date in order: there can be one event, two sunsets, or a sunset first. */
   events: z.array(solarEventSchema),

@@ -1,7 +1,7 @@
 import { type Language, matchesQualifier, type Place, splitQuery } from "@noonmark/domain";
 import type { Geocoder } from "@noonmark/platform";
 import axios from "axios";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 const SEARCH_URL = "https://geocoding-api.open-meteo.com/v1/search";
 const TIMEOUT_MS = 5000;
@@ -10,21 +10,21 @@ const MAX_CACHE_SIZE = 50;
 
 // The service omits `results` when nothing matches, and omits every empty string and zero.
 const bodySchema = z.object({
-  results: z._default(z.array(z.unknown()), []),
-  error: z.optional(z.literal(false)),
+  results: z.array(z.unknown()).default([]),
+  error: z.literal(false).optional(),
 });
 
 const cityRowSchema = z.object({
-  id: z.int(),
-  name: z.string().check(z.minLength(1)),
-  latitude: z._default(z.number().check(z.gte(-90), z.lte(90)), 0),
-  longitude: z._default(z.number().check(z.gte(-180), z.lte(180)), 0),
-  timezone: z.string().check(z.minLength(1)),
+  id: z.number().int(),
+  name: z.string().min(1),
+  latitude: z.number().min(-90).max(90).default(0),
+  longitude: z.number().min(-180).max(180).default(0),
+  timezone: z.string().min(1),
   // PPL* marks populated places. Other codes are countries, airports, mountains and parks.
-  feature_code: z.optional(z.string().check(z.startsWith("PPL"))),
-  country: z._default(z.string(), ""),
-  country_code: z._default(z.string(), ""),
-  admin1: z._default(z.string(), ""),
+  feature_code: z.string().startsWith("PPL").optional(),
+  country: z.string().default(""),
+  country_code: z.string().default(""),
+  admin1: z.string().default(""),
 });
 
 type CityRow = z.infer<typeof cityRowSchema>;

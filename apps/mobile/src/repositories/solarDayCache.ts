@@ -9,7 +9,7 @@ import {
   solarDaySchema,
 } from "@noonmark/domain";
 import type { KeyValueStorage } from "@noonmark/platform";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { createSerialTask } from "../stores/serialTask";
 
