@@ -136,6 +136,15 @@ test.each([
   await expectCount(page.getByTestId(facts.text)).toBe(0);
 });
 
+test("a fact opened from scrolled day details starts at its heading", async () => {
+  await launch({ screen: "small", parameters: { fontScale: 2 } });
+
+  await tapInOrder(page, main.arc, details.funFact);
+
+  const heading = page.getByRole("heading", { name: "About the Sun" });
+  await expect.poll(async () => (await heading.boundingBox()).y).toBeGreaterThan(40);
+});
+
 test("a drag on the year chart selects a date", async () => {
   await launch();
   await tapInOrder(page, main.arc);
@@ -236,7 +245,7 @@ test("a theme persists across a relaunch", async () => {
   await relaunch();
 
   const sky = page.getByTestId(main.screen).locator('[style*="linear-gradient"]').first();
-  expect(await sky.getAttribute("style")).toContain("rgb(12, 10, 9) 0%");
+  expect(await sky.getAttribute("style")).toContain("linear-gradient(rgb(12, 10, 9),");
 });
 
 test("Back slides a screen out and removes it", async () => {

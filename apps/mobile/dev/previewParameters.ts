@@ -1,5 +1,8 @@
 import type { Coordinates } from "@noonmark/domain";
 
+/** The smallest top inset of a phone. */
+const STATUS_BAR_HEIGHT = 20;
+
 export type PreviewParameters = {
   startMs: number | null;
   speed: number;
@@ -20,7 +23,7 @@ export function readPreviewParameters(search: string): PreviewParameters {
   const query = new URLSearchParams(search);
   const now = query.get("now");
   const locale = query.get("locale");
-  const [top = 0, bottom = 0] = query.get("insets")?.split(",").map(Number) ?? [];
+  const [top = STATUS_BAR_HEIGHT, bottom = 0] = query.get("insets")?.split(",").map(Number) ?? [];
   return {
     startMs: now === null ? null : Date.parse(now),
     speed: Number(query.get("speed") ?? 1),

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -21,6 +21,37 @@ export function useSheetContentWidth(): number {
   return Math.min(useSafeAreaFrame().width, MAX_SHEET_WIDTH) - horizontalPadding;
 }
 
+type SheetContentProps = { createDismissGesture: () => PanGesture; children: ReactNode };
+
+/** Scrolls its children. At the top, a swipe down moves the sheet instead. */
+function SheetContent({ createDismissGesture, children }: SheetContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [isScrolledToTop, setIsScrolledToTop] = useState(true);
+  const scrollGesture = Gesture.Native();
+  const contentGesture = createDismissGesture()
+    .enabled(isScrolledToTop)
+    .simultaneousWithExternalGesture(scrollGesture);
+
+  return (
+    <GestureDetector gesture={contentGesture}>
+      <View collapsable={false} className="shrink">
+        <GestureDetector gesture={scrollGesture}>
+          <ScrollView
+            bounces={false}
+            overScrollMode="never"
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => setIsScrolledToTop(nativeEvent.contentOffset.y <= 0)}
+          >
+            <View className="px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+              {children}
+            </View>
+          </ScrollView>
+        </GestureDetector>
+      </View>
+    </GestureDetector>
+  );
+}
+
 export function BottomSheet({
   children,
   ...modalProps
@@ -29,13 +60,6 @@ export function BottomSheet({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const sheet = useBottomSheet(modalProps.onClose);
-  const [isScrolledToTop, setIsScrolledToTop] = useState(true);
-
-  const scrollGesture = Gesture.Native();
-  const contentGesture = sheet
-    .createDismissGesture()
-    .enabled(isScrolledToTop)
-    .simultaneousWithExternalGesture(scrollGesture);
   const handleGesture = sheet.createDismissGesture().withTestId(TEST_IDS.sheet.handle);
 
   return (
@@ -73,24 +97,10 @@ export function BottomSheet({
               </Touchable>
             </View>
           </GestureDetector>
-          <GestureDetector gesture={contentGesture}>
-            <View collapsable={false} className="shrink">
-              <GestureDetector gesture={scrollGesture}>
-                <ScrollView
-                  bounces={false}
-                  overScrollMode="never"
-                  scrollEventThrottle={16}
-                  onScroll={({ nativeEvent }) =>
-                    setIsScrolledToTop(nativeEvent.contentOffset.y <= 0)
-                  }
-                >
-                  <View className="px-5" style={{ paddingBottom: insets.bottom + 16 }}>
-                    {children}
-                  </View>
-                </ScrollView>
-              </GestureDetector>
-            </View>
-          </GestureDetector>
+          {/* A new label means new content, which starts scrolled to the top. */}
+          <SheetContent key={modalProps.label} createDismissGesture={sheet.createDismissGesture}>
+            {children}
+          </SheetContent>
         </View>
       </Animated.View>
     </ModalLayer>
