@@ -46,6 +46,7 @@ function HeaderTitle({
   const dateScale = Math.min(baseScale * fontScale, MAX_TEXT_SCALE);
   // The date can wrap; a chip cannot, and has no space to grow on a narrow screen.
   const chipScale = isNarrow ? baseScale : dateScale;
+  const hasSpaceForIcon = !isNarrow && fontScale <= 1;
 
   if (isPreview) {
     return (
@@ -56,7 +57,7 @@ function HeaderTitle({
         className="shrink flex-row items-center"
       >
         <View className={`${CHIP_CLASSES} bg-primary`}>
-          {!isNarrow && <Icon glyph={Eye} size={15} tone="inverse" />}
+          {hasSpaceForIcon && <Icon glyph={Eye} size={15} tone="inverse" />}
           <AppText
             size={14 * chipScale}
             weight="medium"
@@ -83,7 +84,7 @@ function HeaderTitle({
         className="shrink flex-row items-center"
       >
         <View className={`${CHIP_CLASSES} border border-secondary`}>
-          {!isNarrow && <Icon glyph={Globe} size={15} />}
+          {hasSpaceForIcon && <Icon glyph={Globe} size={15} />}
           {/* The middle is cut from a long name, so that the offset stays visible. */}
           <AppText
             size={15 * chipScale}
