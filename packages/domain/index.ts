@@ -7,6 +7,7 @@ export * from "./day/timeZone";
 export * from "./facts/factCursor";
 export * from "./lunar/moonEvents";
 export * from "./lunar/moonState";
+export * from "./math/clamp";
 export * from "./places";
 export * from "./settings/language";
 export * from "./settings/parseSettings";

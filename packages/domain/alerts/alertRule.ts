@@ -20,7 +20,7 @@ export function stepAlertOffset(offsetMinutes: number, direction: -1 | 1): numbe
 export function updateAlertRule(
   rules: AlertRule[],
   event: SolarEventKind,
-  getChanges: (rule: AlertRule) => Partial<AlertRule>,
+  changes: Partial<AlertRule>,
 ): AlertRule[] {
-  return rules.map((rule) => (rule.event === event ? { ...rule, ...getChanges(rule) } : rule));
+  return rules.map((rule) => (rule.event === event ? { ...rule, ...changes } : rule));
 }

@@ -1,3 +1,4 @@
+import { clamp } from "../math/clamp";
 import { getDurationMs, type Interval, SECOND_MS } from "./interval";
 
 export const MATRIX_DOT_COUNT = 144;
@@ -12,7 +13,7 @@ export type DayProgress = {
 export function getDayProgress(nowMs: number, dayBounds: Interval): DayProgress {
   const daySeconds = getDurationMs(dayBounds) / SECOND_MS;
   const secondsSinceStart = Math.floor((nowMs - dayBounds.startMs) / SECOND_MS);
-  const elapsedSeconds = Math.min(daySeconds, Math.max(0, secondsSinceStart));
+  const elapsedSeconds = clamp(secondsSinceStart, 0, daySeconds);
   return {
     elapsedSeconds,
     remainingSeconds: daySeconds - elapsedSeconds,

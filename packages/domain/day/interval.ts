@@ -1,3 +1,5 @@
+import { clamp } from "../math/clamp";
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -16,7 +18,7 @@ export function containsInstant(interval: Interval, epochMs: number): boolean {
 
 /** Returns the position of `epochMs` in `interval`, clamped to 0..1. */
 export function getIntervalFraction(interval: Interval, epochMs: number): number {
-  return Math.min(1, Math.max(0, (epochMs - interval.startMs) / getDurationMs(interval)));
+  return clamp((epochMs - interval.startMs) / getDurationMs(interval), 0, 1);
 }
 
 export function floorToMinute(epochMs: number): number {

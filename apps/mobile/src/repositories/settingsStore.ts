@@ -17,6 +17,8 @@ export type SettingsStore = {
   synchronize: () => Promise<void>;
   /** Applies `update` in memory at once and saves it in the background. */
   update: (update: SettingsUpdate) => void;
+  /** False until a read has succeeded. */
+  isRead: () => boolean;
   /** False while `field` holds its default only because no read has succeeded. */
   isFieldKnown: (field: keyof Settings) => boolean;
 };
@@ -80,6 +82,7 @@ export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
       settings.set({ ...settings.get(), ...changes });
       void synchronize();
     },
+    isRead: () => record !== null,
     isFieldKnown: (field) =>
       record !== null ||
       updatesBeforeRead.some((update) => field in resolveChanges(update, settings.get())),

@@ -19,10 +19,10 @@ export async function prepareApp(services: AppServices): Promise<void> {
 
 async function saveBeforeSuspension(services: AppServices): Promise<void> {
   const { settingsStore, alertSync, widgetSync } = services;
-  const wasRead = settingsStore.isFieldKnown("schemaVersion");
+  const wasRead = settingsStore.isRead();
   await settingsStore.synchronize();
   // The sync triggers have stopped, so they miss the settings that a retried read returns.
-  if (!wasRead && settingsStore.isFieldKnown("schemaVersion")) {
+  if (!wasRead && settingsStore.isRead()) {
     await Promise.all([alertSync.reschedule(), widgetSync.refresh()]);
   }
 }

@@ -31,7 +31,7 @@ export function startSyncTriggers(
     const context = readSyncContext(dependencies);
     const { alerts, themeId, liveActivityEnabled } = context.settings;
     const resumeCount = clockStore.resumeCount.get();
-    const isRead = settingsStore.isFieldKnown("schemaVersion");
+    const isRead = settingsStore.isRead();
 
     const rules = alerts.map(({ enabled, offsetMinutes }) => [enabled, offsetMinutes]);
     const alertKey = createSyncKey(context, resumeCount, isRead, rules);

@@ -38,7 +38,7 @@ function applyChange(settings: Settings, change: SettingChange): Partial<Setting
   }
   const rule = { enabled: offsetMinutes !== null, offsetMinutes: offsetMinutes ?? 0 };
   const event = "sunrise" in change ? "sunrise" : "sunset";
-  return { alerts: updateAlertRule(settings.alerts, event, () => rule) };
+  return { alerts: updateAlertRule(settings.alerts, event, rule) };
 }
 
 function createDevice({ stored, writeMicrotaskCount }: Scenario): FakeDevice {

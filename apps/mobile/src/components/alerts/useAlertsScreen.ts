@@ -38,7 +38,7 @@ export function useAlertsScreen(): AlertsScreenState {
 
   function updateRule(event: SolarEventKind, changes: Partial<AlertRule>): void {
     settingsStore.update(({ alerts }) => ({
-      alerts: updateAlertRule(alerts, event, () => changes),
+      alerts: updateAlertRule(alerts, event, changes),
     }));
   }
 

@@ -1,4 +1,5 @@
 import {
+  clamp,
   containsInstant,
   type DayDetails,
   getDurationMs,
@@ -57,7 +58,7 @@ export function LightStrip({ day, lightBands }: LightStripProps): ReactElement {
         <Rect width={width} height={STRIP_HEIGHT} rx={radius} fill={`url(#${gradientId})`} />
         {day.isToday && (
           <Circle
-            cx={Math.min(width - radius, Math.max(radius, nowX))}
+            cx={clamp(nowX, radius, width - radius)}
             cy={radius}
             r={radius - 2}
             fill={colors.surface}

@@ -1,4 +1,4 @@
-import { DAY_MS, type DayDetails, getYearPosition, type YearChart } from "@noonmark/domain";
+import { clamp, DAY_MS, type DayDetails, getYearPosition, type YearChart } from "@noonmark/domain";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
@@ -56,7 +56,7 @@ export function YearChartSection({ day, details, onStep }: YearChartSectionProps
   const [plotWidth, setPlotWidth] = useState(useSheetContentWidth());
 
   function selectDateAt({ x }: { x: number }): void {
-    const index = Math.min(dayCount - 1, Math.max(0, Math.floor((x / plotWidth) * dayCount)));
+    const index = clamp(Math.floor((x / plotWidth) * dayCount), 0, dayCount - 1);
     if (index !== dayIndex) {
       onStep(index - dayIndex);
     }

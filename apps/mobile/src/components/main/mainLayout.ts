@@ -1,3 +1,4 @@
+import { clamp } from "@noonmark/domain";
 import type { EdgeInsets, Rect } from "react-native-safe-area-context";
 
 import type { ArcGeometry } from "../sky/arcGeometry";
@@ -27,10 +28,6 @@ export type MainLayout = {
   pagerHeight: number;
   progressScale: number;
 };
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 export function getMainLayout(
   { width, height }: Rect,

@@ -1,4 +1,4 @@
-import { THEME_IDS, THEMES } from "@noonmark/domain";
+import { clamp, THEME_IDS, THEMES } from "@noonmark/domain";
 import Palette from "lucide-react-native/icons/palette";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ export function ThemeCard(): ReactElement {
   const gridWidth =
     Math.min(useSafeAreaFrame().width, MAX_SCREEN_CONTENT_WIDTH) - HORIZONTAL_SPACING;
   const fittingCount = Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.min(fontScale, 2)));
-  const cellWidth = Math.floor(gridWidth / Math.min(4, Math.max(1, fittingCount)));
+  const cellWidth = Math.floor(gridWidth / clamp(fittingCount, 1, 4));
   const swatchSize = Math.min(MAX_SWATCH_SIZE, cellWidth - SELECTION_RING_SPACING);
 
   return (

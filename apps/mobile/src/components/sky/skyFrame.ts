@@ -1,4 +1,5 @@
 import {
+  clamp,
   containsInstant,
   getIntervalFraction,
   getPaletteMinute,
@@ -31,7 +32,7 @@ export type SkyFrame = {
 /** Stars fade in after sunset and out before sunrise. */
 function getStarOpacity(solarMinute: number): number {
   const minutesFromMidnight = Math.min(solarMinute, MINUTES_PER_DAY - solarMinute);
-  return Math.min(1, Math.max(0, (SUNRISE_STOP_MINUTE - minutesFromMidnight) / STAR_FADE_MINUTES));
+  return clamp((SUNRISE_STOP_MINUTE - minutesFromMidnight) / STAR_FADE_MINUTES, 0, 1);
 }
 
 export function getSkyFrame(

@@ -1,4 +1,5 @@
 import {
+  clamp,
   containsInstant,
   floorToMinute,
   getDurationMs,
@@ -34,7 +35,7 @@ export function useTimePreview(range: Interval, nowMs: number): TimePreview {
   function showInstant(epochMs: number): void {
     const firstMinuteMs = floorToMinute(range.startMs + MINUTE_MS - 1);
     const lastMinuteMs = floorToMinute(range.endMs - 1);
-    setRequestedMs(Math.min(lastMinuteMs, Math.max(firstMinuteMs, roundToMinute(epochMs))));
+    setRequestedMs(clamp(roundToMinute(epochMs), firstMinuteMs, lastMinuteMs));
   }
 
   return {
